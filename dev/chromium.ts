@@ -1,0 +1,27 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`,
+    );
+  }
+  return executablePath;
+}
+
+/** The system's Chromium, with synthetic cameras and microphone, and tab capture without a prompt. */
+export const chromiumLaunchOptions: LaunchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--use-fake-device-for-media-stream=device-count=2',
+    '--auto-accept-this-tab-capture',
+    '--enable-unsafe-swiftshader',
+    '--disable-quic',
+  ],
+};

@@ -1,0 +1,3 @@
+import type { BrowserDevice } from '../standIns/createBrowserDevice';
+
+export async function seedSampleProjects(_device: BrowserDevice): Promise<void> {}

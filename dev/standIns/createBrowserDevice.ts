@@ -1,0 +1,46 @@
+import type { Device } from '@/device/Device';
+import { FakeAudioInputs } from '@test/fakes/FakeAudioInputs';
+import { fakeCamera } from '@test/fakes/fakeCamera';
+import { FakeScreenRecorder } from '@test/fakes/FakeScreenRecorder';
+import { FakeSystemUi } from '@test/fakes/FakeSystemUi';
+import { FakeVideoPlayer } from '@test/fakes/FakeVideoPlayer';
+import { BrowserFileSystem } from './BrowserFileSystem';
+import { browserPermissions } from './browserPermissions';
+import { createBrowserExport } from './createBrowserExport';
+import { createBrowserMediaDecoder } from './createBrowserMediaDecoder';
+import { createBrowserMediaImporter } from './createBrowserMediaImporter';
+import { loadBrowserDatabase } from './loadBrowserDatabase';
+
+export type BrowserDevice = Device & { fileSystem: BrowserFileSystem };
+
+export async function createBrowserDevice(): Promise<BrowserDevice> {
+  const [fileSystem, database] = await Promise.all([
+    BrowserFileSystem.load(),
+    loadBrowserDatabase(),
+  ]);
+  const mediaDecoder = createBrowserMediaDecoder(fileSystem);
+
+  // Escape stands in for Android's Back.
+  const systemUi = new FakeSystemUi();
+  window.addEventListener('keydown', event => event.key === 'Escape' && systemUi.pressBack(), true);
+
+  return {
+    audioInputs: new FakeAudioInputs(),
+    camera: fakeCamera,
+    export: createBrowserExport(fileSystem),
+    fileSystem,
+    haptics: { playTick() {}, playImpact() {} },
+    keyValueStore: {
+      getString: key => localStorage.getItem(key) ?? undefined,
+      setString: (key, value) => localStorage.setItem(key, value),
+    },
+    mediaDecoder,
+    mediaImporter: createBrowserMediaImporter(fileSystem),
+    openDatabase: async () => database,
+    permissions: browserPermissions,
+    screenRecorder: new FakeScreenRecorder(fileSystem),
+    systemUi,
+    thumbnails: mediaDecoder,
+    VideoPlayer: FakeVideoPlayer,
+  };
+}

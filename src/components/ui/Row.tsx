@@ -1,0 +1,84 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import type { Colors } from '@/theme/colors';
+import { spacing } from '@/theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { PressTarget, type PressTargetProps } from './PressTarget';
+
+/** A sheet is itself a raised surface, so its rows need another background. */
+export const RowBackgroundContext = createContext<keyof Colors>('surface');
+
+export interface RowProps extends Omit<PressTargetProps, 'children' | 'style'> {
+  title: string;
+  icon?: IconName;
+  description?: string;
+  value?: string;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  trailing?: ReactNode;
+}
+
+/** One row of a `RowGroup`. Without `onPress` it is plain text. */
+export function Row({
+  title,
+  icon,
+  description,
+  value,
+  hasChevron,
+  isDestructive,
+  trailing,
+  ...pressProps
+}: RowProps) {
+  const backgroundColor = useColors()[useContext(RowBackgroundContext)];
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={20} color={isDestructive ? 'error' : 'secondaryText'} />}
+      <View style={styles.text}>
+        <AppText variant="row" color={isDestructive ? 'error' : 'text'}>
+          {title}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="secondaryText">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="secondaryText" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={18} color="secondaryText" />}
+    </>
+  );
+
+  if (!pressProps.onPress) return <View style={[styles.row, { backgroundColor }]}>{content}</View>;
+  return (
+    <View style={{ backgroundColor }}>
+      <PressTarget
+        aria-label={value === undefined ? title : `${title}, ${value}`}
+        accessibilityHint={description}
+        {...pressProps}
+        style={styles.row}
+      >
+        {content}
+      </PressTarget>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,24 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useColors, useIsDark } from '@/hooks/useColors';
+import { EditorScreen } from '@/screens/EditorScreen';
+import { LibraryScreen } from '@/screens/LibraryScreen';
+import type { RouteParams } from '@/screens/routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function AppNavigator() {
+  const colors = useColors();
+  const baseTheme = useIsDark() ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        {/* The swipe-back gesture would steal a stroke that starts near the edge. */}
+        <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
