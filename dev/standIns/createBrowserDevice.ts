@@ -3,9 +3,9 @@ import { FakeAudioInputs } from '@test/fakes/FakeAudioInputs';
 import { fakeCamera } from '@test/fakes/fakeCamera';
 import { FakeScreenRecorder } from '@test/fakes/FakeScreenRecorder';
 import { FakeSystemUi } from '@test/fakes/FakeSystemUi';
-import { FakeVideoPlayer } from '@test/fakes/FakeVideoPlayer';
 import { BrowserFileSystem } from './BrowserFileSystem';
 import { browserPermissions } from './browserPermissions';
+import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { createBrowserExport } from './createBrowserExport';
 import { createBrowserMediaDecoder } from './createBrowserMediaDecoder';
 import { createBrowserMediaImporter } from './createBrowserMediaImporter';
@@ -41,6 +41,6 @@ export async function createBrowserDevice(): Promise<BrowserDevice> {
     screenRecorder: new FakeScreenRecorder(fileSystem),
     systemUi,
     thumbnails: mediaDecoder,
-    VideoPlayer: FakeVideoPlayer,
+    VideoPlayer: BrowserVideoPlayer,
   };
 }

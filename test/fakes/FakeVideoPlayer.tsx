@@ -1,9 +1,13 @@
 import { useEffect, useImperativeHandle } from 'react';
 import type { VideoPlayerProps } from '@/device/VideoPlayer';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 
-/** Becomes ready at once, and completes every seek at once. */
+/** Becomes ready at once, and completes every seek at once. Its clock never advances. */
 export function FakeVideoPlayer({ ref, onReady }: VideoPlayerProps) {
-  useImperativeHandle(ref, () => ({ seekToFrame: async () => {} }), []);
-  useEffect(() => onReady(), [onReady]);
+  const reportReady = useLatestCallback(onReady);
+  useImperativeHandle(ref, () => ({ play() {}, pause() {}, async seekToFrame() {} }), []);
+  useEffect(() => {
+    reportReady();
+  }, [reportReady]);
   return null;
 }

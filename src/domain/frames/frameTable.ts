@@ -39,3 +39,13 @@ export function findFrameAtPlayerTime(table: FrameTable, timeUs: number): number
 export function findFrameAtTimeMs(table: FrameTable, timeMs: number): number {
   return findFrameAtPlayerTime(table, table.frameTimesUs[0] + (timeMs + 1) * 1000 - 1);
 }
+
+export function getLastFrameIndex(table: FrameTable): number {
+  return table.frameTimesUs.length - 1;
+}
+
+/** Returns the player's time halfway through the interval in which the frame is on screen. */
+export function getFrameMidpointUs(table: FrameTable, frameIndex: number): number {
+  const endTimeUs = table.frameTimesUs[frameIndex + 1] ?? table.endTimeUs;
+  return (table.frameTimesUs[frameIndex] + endTimeUs) / 2;
+}
