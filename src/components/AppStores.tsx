@@ -1,10 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import {
   ServiceContextProvider,
   SettingsStoreProvider,
   ToastStoreProvider,
 } from '@/hooks/appContexts';
+import { LibraryStoreProvider } from '@/hooks/libraryContext';
 import type { ServiceContext } from '@/services/serviceContext';
+import { createLibraryStore } from '@/store/libraryStore';
 import { createSettingsStore } from '@/store/settingsStore';
 import { createToastStore } from '@/store/toastStore';
 
@@ -14,11 +16,18 @@ export function AppStores({ context, children }: { context: ServiceContext; chil
   const [settingsStore] = useState(() =>
     createSettingsStore(context.device.keyValueStore, toastStore.getState().showToast),
   );
+  const [libraryStore] = useState(() => createLibraryStore(context));
+
+  useEffect(() => {
+    void libraryStore.getState().runLaunchTasks();
+  }, [libraryStore]);
 
   return (
     <ServiceContextProvider value={context}>
       <ToastStoreProvider value={toastStore}>
-        <SettingsStoreProvider value={settingsStore}>{children}</SettingsStoreProvider>
+        <SettingsStoreProvider value={settingsStore}>
+          <LibraryStoreProvider value={libraryStore}>{children}</LibraryStoreProvider>
+        </SettingsStoreProvider>
       </ToastStoreProvider>
     </ServiceContextProvider>
   );

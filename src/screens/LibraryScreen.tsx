@@ -1,59 +1,57 @@
-import { useState } from 'react';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
-import { PromptDialog } from '@/components/ui/PromptDialog';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { useEffect, useState } from 'react';
+import { ImportSheet } from '@/components/import/ImportSheet';
+import { EmptyLibrary } from '@/components/library/EmptyLibrary';
+import { LibraryHeader } from '@/components/library/LibraryHeader';
+import { LibraryList } from '@/components/library/LibraryList';
+import { NewProjectButton } from '@/components/library/NewProjectButton';
+import { SafeContent } from '@/components/ui/SafeContent';
 import { Screen } from '@/components/ui/Screen';
-import { Sheet } from '@/components/ui/Sheet';
+import type { Project, ProjectMode } from '@/domain/project';
 import { useServiceContext } from '@/hooks/appContexts';
-import { listProjects } from '@/storage/projectRepository';
+import { useLibraryStore } from '@/hooks/libraryContext';
+import { createLiveProject } from '@/services/createLiveProject';
 import type { ScreenProps } from './routes';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
-  const { database } = useServiceContext();
-  const [open, setOpen] = useState(0);
+  const context = useServiceContext();
+  const { projects, recordings, reload } = useLibraryStore(state => state);
+  const [importKind, setImportKind] = useState<'video' | 'image' | null>(null);
+  useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
+  const openProject = (project: Project) =>
+    navigation.navigate('Editor', { projectId: project.id });
+  const selectMode = (mode: ProjectMode) =>
+    mode === 'live' ? openProject(createLiveProject(context)) : setImportKind(mode);
+
   return (
     <Screen>
-      <RowGroup title="Projects">
-        {listProjects(database).map(project => (
-          <Row
-            key={project.id}
-            title={project.title}
-            onPress={() => navigation.navigate('Editor', { projectId: project.id })}
-          />
-        ))}
-      </RowGroup>
-      <Button label="Sheet" onPress={() => setOpen(1)} />
-      <Sheet isOpen={open === 1} title="Import video" onClose={() => setOpen(0)}>
-        <RowGroup>
-          <Row title="Dialog" icon="image" onPress={() => setOpen(2)} />
-          <Row title="Files" icon="folder" onPress={() => setOpen(2)} />
-        </RowGroup>
-      </Sheet>
-      <Dialog
-        onDismiss={() => setOpen(0)}
-        content={
-          open === 2
-            ? {
-                title: 'Delete?',
-                message: 'Hello there',
-                actions: [
-                  { label: 'Cancel' },
-                  { label: 'Prompt', variant: 'main', onPress: () => setOpen(3) },
-                ],
+      <SafeContent>
+        <LibraryHeader />
+        {projects.length === 0 ? (
+          <EmptyLibrary onSelectMode={selectMode} />
+        ) : (
+          <>
+            <LibraryList
+              projects={projects}
+              recordings={recordings}
+              hasTitles
+              onOpenProject={openProject}
+              onShowProjectOptions={openProject}
+              onOpenRecording={({ id }) =>
+                navigation.navigate('RecordingDetail', { recordingId: id })
               }
-            : null
-        }
-      />
-      <PromptDialog
-        isOpen={open === 3}
-        title="Rename"
-        field={{ label: 'Name' }}
-        initialText="abc"
-        submitLabel="Save"
-        onSubmit={() => 'No'}
-        onClose={() => setOpen(0)}
+              onShowRecordingOptions={({ id }) =>
+                navigation.navigate('RecordingDetail', { recordingId: id })
+              }
+            />
+            <NewProjectButton onSelectMode={selectMode} />
+          </>
+        )}
+      </SafeContent>
+      <ImportSheet
+        isOpen={importKind !== null}
+        kind={importKind ?? 'video'}
+        onClose={() => setImportKind(null)}
+        onImported={openProject}
       />
     </Screen>
   );

@@ -9,11 +9,13 @@ export interface SheetProps {
   onClose(): void;
   /** False when `children` is a virtualised list, which scrolls by itself and needs a height. */
   isScrollable?: boolean;
+  /** False while closing would cancel work, so that a stray tap outside does not. */
+  isScrimDismissible?: boolean;
   children: ReactNode;
 }
 
 /** Rises from the bottom, or slides in from the right on a phone in landscape. */
-export function Sheet({ isOpen, ...panelProps }: SheetProps) {
+export function Sheet({ isOpen, isScrimDismissible = true, ...panelProps }: SheetProps) {
   const { isMounted, progress } = usePresence(isOpen);
   if (!isMounted) return null;
   return (
@@ -21,7 +23,7 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
       isOpen={isOpen}
       progress={progress}
       onBack={panelProps.onClose}
-      onScrimPress={panelProps.onClose}
+      onScrimPress={isScrimDismissible ? panelProps.onClose : undefined}
     >
       <SheetPanel progress={progress} {...panelProps} />
     </Overlay>

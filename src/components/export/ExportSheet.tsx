@@ -1,0 +1,3 @@
+export function ExportSheet(_props: any) {
+  return null;
+}

@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getLibraryColumns, type LibraryColumns } from '@/domain/libraryRows';
+import { spacing } from '@/theme/tokens';
+
+export function useLibraryColumns(): LibraryColumns {
+  const { fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const contentWidth = useSafeAreaFrame().width - insets.left - insets.right - 2 * spacing.gutter;
+  return useMemo(() => getLibraryColumns(contentWidth, fontScale), [contentWidth, fontScale]);
+}

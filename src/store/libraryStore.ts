@@ -1,0 +1,67 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Project } from '@/domain/project';
+import type { Recording } from '@/domain/recording/recording';
+import { recoverRecordings } from '@/services/recoverRecordings';
+import type { ServiceContext } from '@/services/serviceContext';
+import { sweepOrphanFiles } from '@/services/sweepOrphanFiles';
+import { listProjects } from '@/storage/projectRepository';
+import { listRecordings } from '@/storage/recordingRepository';
+
+export interface RecoveryReport {
+  recovered: Recording[];
+  failed: Recording[];
+}
+
+interface LibraryContent {
+  projects: Project[];
+  /** Ready or failed. One that is still being written is left out. */
+  recordings: Recording[];
+  hasReadError: boolean;
+}
+
+export interface LibraryState extends LibraryContent {
+  /** What this launch did with interrupted recordings, until the user has seen it. */
+  recoveryReport: RecoveryReport | null;
+  reload(): void;
+  /** Runs once a launch, after the first render. */
+  runLaunchTasks(): Promise<void>;
+  /** Await it before writing a file or opening a screen that does. It never rejects. */
+  waitForSweep(): Promise<unknown>;
+  dismissRecoveryReport(): void;
+}
+
+function readContent({ database }: ServiceContext): LibraryContent {
+  try {
+    return {
+      projects: listProjects(database),
+      recordings: listRecordings(database).filter(
+        ({ status }) => status === 'ready' || status === 'failed',
+      ),
+      hasReadError: false,
+    };
+  } catch {
+    return { projects: [], recordings: [], hasReadError: true };
+  }
+}
+
+export function createLibraryStore(context: ServiceContext): StoreApi<LibraryState> {
+  let sweep: Promise<unknown> | undefined;
+
+  return createStore<LibraryState>((set, get) => ({
+    ...readContent(context),
+    recoveryReport: null,
+    reload: () => set(readContent(context)),
+    waitForSweep: () => (sweep ??= Promise.allSettled([sweepOrphanFiles(context)])),
+    dismissRecoveryReport: () => set({ recoveryReport: null }),
+
+    async runLaunchTasks() {
+      // Recovery writes thumbnails, so it must not overlap the sweep.
+      await get().waitForSweep();
+      // After a failure the rows keep their status, and the next launch tries again.
+      const report = await recoverRecordings(context).catch(() => null);
+      if (report && report.recovered.length + report.failed.length > 0) {
+        set({ ...readContent(context), recoveryReport: report });
+      }
+    },
+  }));
+}
