@@ -24,6 +24,7 @@ export default defineConfig({
   },
   webServer: {
     command: `vite build ${viteOptions} --emptyOutDir --logLevel error && vite preview ${viteOptions} --port ${port} --strictPort`,
+    cwd: __dirname,
     port,
     timeout: 180_000,
   },

@@ -4,6 +4,9 @@ import { createId } from '@/domain/createId';
 export const STORED_DIRECTORIES = ['media', 'recordings', 'thumbnails'] as const;
 export type StoredDirectory = (typeof STORED_DIRECTORIES)[number];
 
+/** The long edge of a file in `thumbnails`. */
+export const THUMBNAIL_EDGE_PX = 640;
+
 /** Returns a new relative path for the database. No user text ever becomes part of it. */
 export function createStoredPath(directory: StoredDirectory, extension: string): string {
   return `${directory}/${createId()}.${extension}`;
