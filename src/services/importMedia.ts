@@ -1,4 +1,5 @@
 import type { Device } from '@/device/Device';
+import type { DecodeOutput } from '@/device/MediaDecoder';
 import type { MediaKind, PickedFile } from '@/device/MediaImporter';
 import { ContainerError } from '@/domain/container/containerError';
 import { createId } from '@/domain/createId';
@@ -8,6 +9,7 @@ import {
   checkFreeSpace,
   checkResolution,
   MAX_IMAGE_EDGE_PX,
+  MAX_STORED_IMAGE_BYTES,
 } from '@/domain/import/importRules';
 import { createDefaultTitle, createImportTitle } from '@/domain/import/importTitle';
 import { detectImageType, detectVideoType, SIGNATURE_BYTES } from '@/domain/import/mediaType';
@@ -54,7 +56,7 @@ async function checkStorage({ device, file, sizeBytes }: ImportJob): Promise<voi
 async function storeThumbnail(
   job: ImportJob,
   extension: string,
-  writeThumbnail: (output: { maxEdgePx: number; outputPath: string }) => Promise<unknown>,
+  writeThumbnail: (output: DecodeOutput) => Promise<unknown>,
 ): Promise<string | null> {
   const [thumbnailPath, outputPath] = job.reservePath('thumbnails', extension);
   try {
@@ -102,7 +104,7 @@ async function storeVideo(job: ImportJob): Promise<StoredMedia> {
 
 /** Stores the decoded image, so that nothing after import meets HEIC, EXIF or 48 megapixels. */
 async function storeImage(job: ImportJob): Promise<StoredMedia> {
-  const { mediaDecoder } = job.device;
+  const { fileSystem, mediaDecoder } = job.device;
   const sourceType = detectImageType(job.header);
   if (!sourceType) throw new ImportError({ reason: 'wrongType', kind: 'image' });
   checkFileSize(job.sizeBytes);
@@ -114,7 +116,9 @@ async function storeImage(job: ImportJob): Promise<StoredMedia> {
   const [mediaPath, imagePath] = job.reservePath('media', extension);
   const size = await mediaDecoder
     .decodeImage(job.file.location, { maxEdgePx: MAX_IMAGE_EDGE_PX, outputPath: imagePath })
-    .catch(error => {
+    .catch(async error => {
+      // The output can be larger than the source, so the write may be what failed.
+      checkFreeSpace(MAX_STORED_IMAGE_BYTES, await fileSystem.getFreeBytes());
       throw new ImportError({ reason: 'damagedFile', kind: 'image' }, error);
     });
 

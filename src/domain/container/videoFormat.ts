@@ -19,6 +19,8 @@ const SAMPLE_DESCRIPTION_HEADER_BYTES = 8;
 /** The fixed fields of a visual sample entry, which its child boxes follow. */
 const VISUAL_SAMPLE_ENTRY_BYTES = 78;
 const MATRIX_BYTES = 36;
+/** Anamorphic video stretches by 2 at most, and H.264 predefines ratios up to about 3. */
+const MAX_STRETCH = 8;
 
 function parseTrackGeometry(trackHeader: DataView): { trackSize: Size; rotationDegrees: number } {
   const matrixOffset = isVersion1(trackHeader) ? 52 : 40;
@@ -36,7 +38,6 @@ function parseTrackGeometry(trackHeader: DataView): { trackSize: Size; rotationD
   };
 }
 
-/** Returns null when `pasp` is absent or has a zero term. */
 async function readPixelAspectRatio(source: ByteSource, entryBox: Box): Promise<number | null> {
   const extensionBoxes = await listBoxes(source, {
     payloadOffset: entryBox.payloadOffset + VISUAL_SAMPLE_ENTRY_BYTES,
@@ -45,15 +46,14 @@ async function readPixelAspectRatio(source: ByteSource, entryBox: Box): Promise<
   const aspectBox = findBox(extensionBoxes, 'pasp');
   if (!aspectBox) return null;
   const payload = await readPayload(source, aspectBox);
-  const ratio = payload.getUint32(0) / payload.getUint32(4);
-  return ratio > 0 && Number.isFinite(ratio) ? ratio : null;
+  return payload.getUint32(0) / payload.getUint32(4);
 }
 
 /** Without `pasp`, the picture is stretched to the size in the track header. */
 function inferPixelAspectRatio(codedSize: Size, trackSize: Size): number {
   // Some muxers write the rotated size there, which is not a stretch.
   const isTransposed = trackSize.width === codedSize.height && trackSize.height === codedSize.width;
-  if (isTransposed || trackSize.width === 0 || trackSize.height === 0) return 1;
+  if (isTransposed) return 1;
   return (trackSize.width * codedSize.height) / (trackSize.height * codedSize.width);
 }
 
@@ -76,7 +76,9 @@ export async function readVideoFormat(
   const { trackSize, rotationDegrees } = parseTrackGeometry(trackHeader);
   const pixelAspectRatio =
     (await readPixelAspectRatio(source, entryBox)) ?? inferPixelAspectRatio(codedSize, trackSize);
-  const width = Math.max(1, Math.round(codedSize.width * pixelAspectRatio));
+  // A zero term, which means "unspecified", fails this test too.
+  const isPlausible = pixelAspectRatio >= 1 / MAX_STRETCH && pixelAspectRatio <= MAX_STRETCH;
+  const width = Math.max(1, Math.round(codedSize.width * (isPlausible ? pixelAspectRatio : 1)));
   const { height } = codedSize;
   const displaySize =
     rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width };

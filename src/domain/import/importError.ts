@@ -1,7 +1,7 @@
 import { formatBytes } from '@/domain/format';
 import type { Size } from '@/domain/geometry';
 
-type ImportKind = 'video' | 'image';
+export type ImportKind = 'video' | 'image';
 
 export type ImportFailure =
   | { reason: 'wrongType'; kind: ImportKind }

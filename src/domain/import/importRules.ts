@@ -8,6 +8,8 @@ const FREE_SPACE_FACTOR = 1.2;
 
 /** A larger image is scaled down to this on import. */
 export const MAX_IMAGE_EDGE_PX = 4096;
+/** The size of a PNG at that limit that does not compress. */
+export const MAX_STORED_IMAGE_BYTES = MAX_IMAGE_EDGE_PX ** 2 * 4;
 
 export function checkFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) throw new ImportError({ reason: 'fileTooLarge' });
