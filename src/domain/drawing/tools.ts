@@ -18,3 +18,17 @@ export const PRESET_COLORS = [
   { hex: '#FFFFFF', label: 'White' },
   { hex: '#111113', label: 'Black' },
 ] as const;
+
+/** The tools that leave a stroke. */
+export type InkTool = Exclude<Tool, 'eraser'>;
+
+export const MIN_WIDTH_PT = 1;
+export const MAX_WIDTH_PT = 40;
+export const DEFAULT_WIDTHS_PT: Record<Tool, number> = {
+  fountain: 8,
+  marker: 14,
+  pencil: 6,
+  eraser: 16,
+};
+
+export const MAX_CUSTOM_COLOR_COUNT = 12;
