@@ -14,13 +14,8 @@ import { createId } from '@/domain/createId';
 import { convertPathToUri } from './filePaths';
 import NativeMediaFiles from './specs/NativeMediaFiles';
 
-/** The option is for iOS. On Android the manifest turns backup off. */
-function makeDirectory(directory: string): Promise<void> {
-  return mkdir(directory, { NSURLIsExcludedFromBackupKey: true });
-}
-
 export function makeParentDirectory(path: string): Promise<void> {
-  return makeDirectory(path.slice(0, path.lastIndexOf('/')));
+  return mkdir(path.slice(0, path.lastIndexOf('/')));
 }
 
 async function listFiles(directory: string): Promise<FileEntry[]> {
@@ -40,6 +35,7 @@ async function remove(path: string): Promise<void> {
 }
 
 export const nativeFileSystem: FileSystem = {
+  // `AppDelegate` and the Android manifest exclude its parent from backup.
   dataDirectory: `${DocumentDirectoryPath}/data`,
   // A subdirectory, because the system and libraries keep open files in the cache too.
   cacheDirectory: `${CachesDirectoryPath}/data`,
@@ -48,7 +44,7 @@ export const nativeFileSystem: FileSystem = {
   getSizeBytes: location => NativeMediaFiles.getSizeBytes(location),
   getFreeBytes: () => NativeMediaFiles.getFreeBytes(),
   listFiles,
-  makeDirectory,
+  makeDirectory: mkdir,
   remove,
 
   async readBytes(location, offset, length) {

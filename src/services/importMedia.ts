@@ -15,7 +15,12 @@ import { createDefaultTitle, createImportTitle } from '@/domain/import/importTit
 import { detectImageType, detectVideoType, SIGNATURE_BYTES } from '@/domain/import/mediaType';
 import type { Project } from '@/domain/project';
 import { insertProject } from '@/storage/projectRepository';
-import { createStoredPath, resolveStoredPath, type StoredDirectory } from '@/storage/storedPaths';
+import {
+  createStoredPath,
+  resolveStoredPath,
+  THUMBNAIL_EDGE_PX,
+  type StoredDirectory,
+} from '@/storage/storedPaths';
 import { readVideoFile } from './readVideoFile';
 import type { ServiceContext } from './serviceContext';
 
@@ -39,8 +44,6 @@ type StoredMedia = Pick<
   Project,
   'mediaPath' | 'mediaType' | 'durationMs' | 'width' | 'height' | 'fps' | 'thumbnailPath'
 >;
-
-const THUMBNAIL_EDGE_PX = 640;
 
 function checkCancellation(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new ImportError({ reason: 'cancelled' });
