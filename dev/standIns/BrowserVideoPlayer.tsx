@@ -1,9 +1,12 @@
 import { useEffect, useImperativeHandle, useRef, type CSSProperties } from 'react';
 import type { VideoPlayerProps } from '@/device/VideoPlayer';
-import { getFrameMidpointUs } from '@/domain/frames/frameTable';
 
-/** `mediaTime` and the frame table round the same timestamp separately. */
+/**
+ * Chromium and the frame table round the same timestamp separately. A seek aims no further into
+ * the frame, because Chromium shifts a clip that is trimmed inside a frame earlier.
+ */
 const ROUNDING_MARGIN_US = 100;
+const MAX_CLOCK_LAG_SECONDS = 0.05;
 
 const VIDEO_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
 
@@ -28,8 +31,13 @@ export function BrowserVideoPlayer({
       pause: () => video.pause(),
       seekToFrame: frameIndex =>
         new Promise(resolve => {
+          const targetSeconds = (frameTable.frameTimesUs[frameIndex] + ROUNDING_MARGIN_US) / 1e6;
+          const isClamped = targetSeconds > video.duration;
+          const seekToTarget = () => (video.currentTime = targetSeconds);
           video.onseeked = () => resolve();
-          video.currentTime = getFrameMidpointUs(frameTable, frameIndex) / 1e6;
+          // `duration` omits a first frame's offset until a seek makes Chromium read to the end.
+          video.ondurationchange = isClamped ? seekToTarget : null;
+          seekToTarget();
         }),
     };
   }, [frameTable]);
@@ -43,7 +51,7 @@ export function BrowserVideoPlayer({
     let callbackId = video.requestVideoFrameCallback(function reportFrame(_, { mediaTime }) {
       callbackId = video.requestVideoFrameCallback(reportFrame);
       // The callback for a frame from before a seek can arrive after that seek has completed.
-      const isStale = mediaTime > video.currentTime + 0.05;
+      const isStale = mediaTime > video.currentTime + MAX_CLOCK_LAG_SECONDS;
       if (!isStale) onProgress(mediaTime * 1e6 + ROUNDING_MARGIN_US);
     });
     return () => video.cancelVideoFrameCallback(callbackId);

@@ -34,12 +34,15 @@ export interface PlaybackState {
 
   /** Restarts from the beginning of the clip or the loop when `frameIndex` is at its end. */
   play(): void;
-  /** Holds the picture on the current `frameIndex`. */
+  /** Holds the picture on the current `frameIndex`: stops playback, and a jog with its momentum. */
   pause(): void;
   togglePlayback(): void;
   /** Pauses, and clamps `frameIndex` to the clip. */
   seekToFrame(frameIndex: number): void;
   stepFrames(frameCount: number): void;
+  /** Pauses. The next pause, play or seek calls `onInterrupt` and disables `jogToFrame`. */
+  beginJog(onInterrupt: () => void): void;
+  jogToFrame(frameIndex: number): void;
   /** Seeks again to the paused frame, which a player can lose along with its surface. */
   restorePicture(): void;
   setRate(rate: PlaybackRate): void;
@@ -73,6 +76,12 @@ export function createPlaybackStore({
   const clampFrameIndex = (frameIndex: number) => clamp(Math.round(frameIndex), 0, lastFrameIndex);
   let player: VideoPlayerHandle | null = null;
   let seekQueue: SeekQueue | null = null;
+  let onJogInterrupt: (() => void) | null = null;
+
+  function interruptJog(): void {
+    onJogInterrupt?.();
+    onJogInterrupt = null;
+  }
 
   return createStore<PlaybackState>((set, get) => {
     const isPlayerRunning = () => get().isPlaying && !get().isSeeking;
@@ -82,6 +91,11 @@ export function createPlaybackStore({
       if (isPlayerRunning()) player?.pause();
       seekQueue?.requestSeek(frameIndex);
       set({ frameIndex, isPlaying, isSeeking: true });
+    }
+
+    function movePausedFrame(frameIndex: number): void {
+      const targetFrameIndex = clampFrameIndex(frameIndex);
+      if (targetFrameIndex !== get().frameIndex) showFrame(targetFrameIndex, false);
     }
 
     function handleSeekSettled(): void {
@@ -103,6 +117,7 @@ export function createPlaybackStore({
       play() {
         const { frameIndex, isPlaying, isSeeking, hasError, loopRange } = get();
         if (isPlaying || hasError) return;
+        interruptJog();
         const { start, end } = loopRange ?? { start: 0, end: lastFrameIndex };
         if (frameIndex < start || frameIndex >= end) return showFrame(start, true);
         if (!isSeeking) player?.play();
@@ -110,6 +125,7 @@ export function createPlaybackStore({
       },
 
       pause() {
+        interruptJog();
         // The player has run on since its last report, so it is sought back.
         if (get().isPlaying) showFrame(get().frameIndex, false);
       },
@@ -123,12 +139,20 @@ export function createPlaybackStore({
         // Pausing has its own seek: Android ignores a target that equals the position where
         // playback happened to stop, although the two can mean different frames.
         get().pause();
-        const targetFrameIndex = clampFrameIndex(frameIndex);
-        if (targetFrameIndex !== get().frameIndex) showFrame(targetFrameIndex, false);
+        movePausedFrame(frameIndex);
       },
 
       stepFrames(frameCount) {
         get().seekToFrame(get().frameIndex + frameCount);
+      },
+
+      beginJog(onInterrupt) {
+        if (onInterrupt !== onJogInterrupt) get().pause();
+        onJogInterrupt = onInterrupt;
+      },
+
+      jogToFrame(frameIndex) {
+        if (onJogInterrupt !== null) movePausedFrame(frameIndex);
       },
 
       restorePicture() {

@@ -1,0 +1,49 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import { useFilmstripThumbnails } from '@/hooks/useFilmstripThumbnails';
+import { radius } from '@/theme/tokens';
+
+const TILE_ASPECT_RATIO = 1.4;
+
+interface FilmstripTilesProps {
+  videoPath: string;
+  width: number;
+  height: number;
+}
+
+export function FilmstripTiles({ videoPath, width, height }: FilmstripTilesProps) {
+  const colors = useColors();
+  const tileCount = Math.max(1, Math.round(width / (height * TILE_ASPECT_RATIO)));
+  const uris = useFilmstripThumbnails(videoPath, tileCount);
+
+  return (
+    <View aria-hidden style={[styles.strip, { height }]}>
+      {Array.from({ length: tileCount }, (_, tileIndex) => (
+        <View
+          key={tileIndex}
+          testID="filmstrip-tile"
+          style={[styles.tile, { backgroundColor: colors.placeholder }]}
+        >
+          {uris[tileIndex] !== undefined && (
+            <Image
+              testID="filmstrip-thumbnail"
+              source={{ uri: uris[tileIndex] }}
+              style={styles.tile}
+            />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    gap: 1,
+    overflow: 'hidden',
+    borderRadius: radius.thumbnail,
+    pointerEvents: 'none',
+  },
+  tile: { flex: 1 },
+});

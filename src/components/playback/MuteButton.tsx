@@ -1,0 +1,17 @@
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { usePlaybackStore } from '@/hooks/playbackContext';
+
+export function MuteButton() {
+  const isMuted = usePlaybackStore(state => state.isMuted);
+  const setMuted = usePlaybackStore(state => state.setMuted);
+  return (
+    <IconButton label={isMuted ? 'Unmute' : 'Mute'} onPress={() => setMuted(!isMuted)}>
+      <Icon
+        name={isMuted ? 'volume-x' : 'volume-2'}
+        size={20}
+        color={isMuted ? 'text' : 'secondaryText'}
+      />
+    </IconButton>
+  );
+}
