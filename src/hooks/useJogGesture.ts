@@ -33,7 +33,7 @@ interface JogOptions extends Pick<PanGestureConfig, 'minDistance' | 'simultaneou
 }
 
 /** Returns a gesture that scrubs by frames, with momentum, and the fractional frame position. */
-export function useJogGesture({ direction, ...panConfig }: JogOptions) {
+export function useJogGesture({ direction, minDistance, simultaneousWith }: JogOptions) {
   const { haptics } = useDevice();
   const store = usePlaybackStoreApi();
   const lastFrameIndex = getLastFrameIndex(store.getState().frameTable);
@@ -68,7 +68,8 @@ export function useJogGesture({ direction, ...panConfig }: JogOptions) {
   );
 
   const gesture = usePanGesture({
-    ...panConfig,
+    minDistance,
+    simultaneousWith,
     maxPointers: 1,
     onBegin: () => {
       'worklet';
