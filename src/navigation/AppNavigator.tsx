@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useColors, useIsDark } from '@/hooks/useColors';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { LibraryScreen } from '@/screens/LibraryScreen';
+import { RecordingDetailScreen } from '@/screens/RecordingDetailScreen';
 import type { RouteParams } from '@/screens/routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -18,6 +19,7 @@ export function AppNavigator() {
         <Stack.Screen name="Library" component={LibraryScreen} />
         {/* The swipe-back gesture would steal a stroke that starts near the edge. */}
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="RecordingDetail" component={RecordingDetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,58 +1,90 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { ImportSheet } from '@/components/import/ImportSheet';
-import { EmptyLibrary } from '@/components/library/EmptyLibrary';
+import { LibraryContent } from '@/components/library/LibraryContent';
 import { LibraryHeader } from '@/components/library/LibraryHeader';
-import { LibraryList } from '@/components/library/LibraryList';
-import { NewProjectButton } from '@/components/library/NewProjectButton';
+import { ProjectOptions } from '@/components/library/ProjectOptions';
+import { RecordingOptions } from '@/components/library/RecordingOptions';
+import { RecoveryDialog } from '@/components/library/RecoveryDialog';
+import { IconButton } from '@/components/ui/IconButton';
 import { SafeContent } from '@/components/ui/SafeContent';
 import { Screen } from '@/components/ui/Screen';
+import type { MediaKind } from '@/device/MediaImporter';
 import type { Project, ProjectMode } from '@/domain/project';
-import { useServiceContext } from '@/hooks/appContexts';
+import type { Recording } from '@/domain/recording/recording';
+import { useServiceContext, useShowToast } from '@/hooks/appContexts';
 import { useLibraryStore } from '@/hooks/libraryContext';
+import { useItemOptions } from '@/hooks/useItemOptions';
 import { createLiveProject } from '@/services/createLiveProject';
 import type { ScreenProps } from './routes';
 
+/** Clears the floating button. */
+const TOAST_OFFSET = 84;
+
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const context = useServiceContext();
-  const { projects, recordings, reload } = useLibraryStore(state => state);
-  const [importKind, setImportKind] = useState<'video' | 'image' | null>(null);
+  const showToast = useShowToast();
+  const isFocused = useIsFocused();
+  const reload = useLibraryStore(state => state.reload);
+  const waitForSweep = useLibraryStore(state => state.waitForSweep);
+  const [importKind, setImportKind] = useState<MediaKind>('video');
+  const [isImportOpen, setIsImportOpen] = useState(false);
+  const [projectOptions, showProjectOptions] = useItemOptions<Project>();
+  const [recordingOptions, showRecordingOptions] = useItemOptions<Recording>();
+
   useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
-  const openProject = (project: Project) =>
-    navigation.navigate('Editor', { projectId: project.id });
-  const selectMode = (mode: ProjectMode) =>
-    mode === 'live' ? openProject(createLiveProject(context)) : setImportKind(mode);
+
+  /** Other screens write files, so they wait for the sweep. A second tap finds the focus gone. */
+  async function leaveLibrary(openScreen: () => void) {
+    Keyboard.dismiss();
+    await waitForSweep();
+    if (navigation.isFocused()) openScreen();
+  }
+
+  const openProject = ({ id }: Project) =>
+    leaveLibrary(() => navigation.navigate('Editor', { projectId: id }));
+  const openRecording = ({ id }: Recording) =>
+    leaveLibrary(() => navigation.navigate('RecordingDetail', { recordingId: id }));
+  const openSettings = () => leaveLibrary(() => navigation.navigate('Settings'));
+
+  function startLiveCamera() {
+    try {
+      navigation.navigate('Editor', { projectId: createLiveProject(context).id });
+    } catch {
+      showToast("Couldn't create the project. Free some space and try again.", 'error');
+    }
+  }
+
+  function selectMode(mode: ProjectMode) {
+    if (mode === 'live') return leaveLibrary(startLiveCamera);
+    setImportKind(mode);
+    setIsImportOpen(true);
+  }
 
   return (
-    <Screen>
+    <Screen toastOffset={TOAST_OFFSET}>
       <SafeContent>
-        <LibraryHeader />
-        {projects.length === 0 ? (
-          <EmptyLibrary onSelectMode={selectMode} />
-        ) : (
-          <>
-            <LibraryList
-              projects={projects}
-              recordings={recordings}
-              hasTitles
-              onOpenProject={openProject}
-              onShowProjectOptions={openProject}
-              onOpenRecording={({ id }) =>
-                navigation.navigate('RecordingDetail', { recordingId: id })
-              }
-              onShowRecordingOptions={({ id }) =>
-                navigation.navigate('RecordingDetail', { recordingId: id })
-              }
-            />
-            <NewProjectButton onSelectMode={selectMode} />
-          </>
-        )}
+        <LibraryHeader>
+          <IconButton label="Settings" icon="settings" onPress={openSettings} />
+        </LibraryHeader>
+        <LibraryContent
+          onSelectMode={selectMode}
+          onOpenProject={openProject}
+          onShowProjectOptions={showProjectOptions}
+          onOpenRecording={openRecording}
+          onShowRecordingOptions={showRecordingOptions}
+        />
       </SafeContent>
       <ImportSheet
-        isOpen={importKind !== null}
-        kind={importKind ?? 'video'}
-        onClose={() => setImportKind(null)}
+        isOpen={isImportOpen}
+        kind={importKind}
+        onClose={() => setIsImportOpen(false)}
         onImported={openProject}
       />
+      {projectOptions && <ProjectOptions {...projectOptions} />}
+      {recordingOptions && <RecordingOptions {...recordingOptions} />}
+      {isFocused && <RecoveryDialog onOpenRecording={openRecording} />}
     </Screen>
   );
 }

@@ -1,6 +1,9 @@
 import type { Export, ExportFile, ExportOutcome } from '@/device/Export';
 import type { FileSystem } from '@/device/FileSystem';
+import { createId } from '@/domain/createId';
 import { createExportFileName } from '@/domain/exportFileName';
+import type { Recording } from '@/domain/recording/recording';
+import { resolveStoredPath } from '@/storage/storedPaths';
 import { checkCopySource } from './checkCopySource';
 import type { ServiceContext } from './serviceContext';
 
@@ -21,7 +24,8 @@ export function getExportDirectory(fileSystem: FileSystem): string {
 
 /**
  * Hands the system a copy in the cache, named after the title: recipients show the file's own name,
- * and Android's share provider serves only the cache. At most one such copy exists at a time.
+ * and Android's share provider serves only the cache. A shared copy stays until the
+ * next share or launch, because on Android the receiving app reads it after the share sheet closes.
  */
 export async function exportFile(
   { device }: ServiceContext,
@@ -29,20 +33,29 @@ export async function exportFile(
   { path: sourcePath, title, mimeType }: ExportSource,
 ): Promise<ExportOutcome> {
   const { fileSystem } = device;
-  const exportDirectory = getExportDirectory(fileSystem);
+  const isShare = destination === 'shareFile';
+  const directory = `${getExportDirectory(fileSystem)}/${isShare ? 'share' : createId()}`;
   const fileName = createExportFileName(title, EXTENSIONS[mimeType]);
-  const path = `${exportDirectory}/${fileName}`;
+  const path = `${directory}/${fileName}`;
 
-  await fileSystem.remove(exportDirectory);
+  await fileSystem.remove(directory);
   await checkCopySource(fileSystem, sourcePath);
   let isStillInUse = false;
   try {
     await fileSystem.copyFile(sourcePath, path);
     const outcome = await device.export[destination]({ path, fileName, mimeType });
-    // On Android the receiving app reads the file after the share sheet has closed.
-    isStillInUse = destination === 'shareFile';
+    isStillInUse = isShare;
     return outcome;
   } finally {
-    if (!isStillInUse) await Promise.allSettled([fileSystem.remove(exportDirectory)]);
+    if (!isStillInUse) await Promise.allSettled([fileSystem.remove(directory)]);
   }
+}
+
+export function exportRecording(
+  context: ServiceContext,
+  destination: ExportDestination,
+  { filePath, title }: Recording,
+): Promise<ExportOutcome> {
+  const path = resolveStoredPath(context.device.fileSystem, filePath);
+  return exportFile(context, destination, { path, title, mimeType: 'video/mp4' });
 }

@@ -1,6 +1,6 @@
 import { listReferencedPaths } from '@/storage/referencedPaths';
-import { getExportDirectory } from './exportFile';
 import { resolveStoredPath, STORED_DIRECTORIES } from '@/storage/storedPaths';
+import { getExportDirectory } from './exportFile';
 import type { ServiceContext } from './serviceContext';
 
 /**

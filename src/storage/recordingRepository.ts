@@ -15,6 +15,13 @@ export function listProjectRecordings(database: Database, projectId: string): Re
   );
 }
 
+/** Newest first, without those that are still being written. */
+export function listFinishedRecordings(database: Database): Recording[] {
+  return database.execute<Recording>(
+    "SELECT * FROM recordings WHERE status IN ('ready', 'failed') ORDER BY createdAt DESC",
+  );
+}
+
 export function findRecording(database: Database, id: string): Recording | null {
   return findRow<Recording>(database, 'recordings', id);
 }

@@ -1,16 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Project } from '@/domain/project';
 import type { Recording } from '@/domain/recording/recording';
-import { recoverRecordings } from '@/services/recoverRecordings';
+import { recoverRecordings, type RecoveryResult } from '@/services/recoverRecordings';
 import type { ServiceContext } from '@/services/serviceContext';
 import { sweepOrphanFiles } from '@/services/sweepOrphanFiles';
 import { listProjects } from '@/storage/projectRepository';
-import { listRecordings } from '@/storage/recordingRepository';
-
-export interface RecoveryReport {
-  recovered: Recording[];
-  failed: Recording[];
-}
+import { listFinishedRecordings } from '@/storage/recordingRepository';
 
 interface LibraryContent {
   projects: Project[];
@@ -21,7 +16,7 @@ interface LibraryContent {
 
 export interface LibraryState extends LibraryContent {
   /** What this launch did with interrupted recordings, until the user has seen it. */
-  recoveryReport: RecoveryReport | null;
+  recoveryReport: RecoveryResult | null;
   reload(): void;
   /** Runs once a launch, after the first render. */
   runLaunchTasks(): Promise<void>;
@@ -34,9 +29,7 @@ function readContent({ database }: ServiceContext): LibraryContent {
   try {
     return {
       projects: listProjects(database),
-      recordings: listRecordings(database).filter(
-        ({ status }) => status === 'ready' || status === 'failed',
-      ),
+      recordings: listFinishedRecordings(database),
       hasReadError: false,
     };
   } catch {

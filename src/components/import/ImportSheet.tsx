@@ -3,7 +3,7 @@ import type { MediaKind } from '@/device/MediaImporter';
 import type { Project } from '@/domain/project';
 import { useShowToast } from '@/hooks/appContexts';
 import { useImportFlow } from '@/hooks/useImportFlow';
-import { ImportProgress } from './ImportProgress';
+import { CopyProgress } from './CopyProgress';
 import { ImportSources } from './ImportSources';
 
 interface ImportSheetProps {
@@ -36,7 +36,11 @@ export function ImportSheet({ isOpen, kind, onClose, onImported }: ImportSheetPr
       onClose={cancelImport}
     >
       {step.name === 'copying' ? (
-        <ImportProgress fileName={step.fileName} percent={step.percent} onCancel={cancelImport} />
+        <CopyProgress
+          label={step.fileName ?? 'Copying into Chalkover'}
+          percent={step.percent}
+          onCancel={cancelImport}
+        />
       ) : (
         <ImportSources kind={kind} step={step} onSelect={source => startImport(kind, source)} />
       )}

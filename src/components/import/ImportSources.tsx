@@ -1,11 +1,10 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { ImportSource, MediaKind } from '@/device/MediaImporter';
 import { useDevice } from '@/hooks/appContexts';
-import { useColors } from '@/hooks/useColors';
 import type { ImportStep } from '@/hooks/useImportFlow';
 import { spacing } from '@/theme/tokens';
 
@@ -22,18 +21,13 @@ interface ImportSourcesProps {
 
 export function ImportSources({ kind, step, onSelect }: ImportSourcesProps) {
   const { permissions } = useDevice();
-  const colors = useColors();
 
-  function getSourceProps(source: ImportSource) {
+  const getSourceProps = (source: ImportSource) => ({
     // The iOS pickers download and copy the file before they return.
-    const isBusy = step.name === 'picking' && step.source === source;
-    return {
-      'aria-busy': isBusy,
-      hasChevron: !isBusy,
-      trailing: isBusy && <ActivityIndicator color={colors.secondaryText} />,
-      onPress: () => onSelect(source),
-    };
-  }
+    isBusy: step.name === 'picking' && step.source === source,
+    hasChevron: true,
+    onPress: () => onSelect(source),
+  });
 
   return (
     <>

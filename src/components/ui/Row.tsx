@@ -1,5 +1,5 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import type { Colors } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
@@ -17,6 +17,8 @@ export interface RowProps extends Omit<PressTargetProps, 'children' | 'style'> {
   value?: string;
   hasChevron?: boolean;
   isDestructive?: boolean;
+  /** Shows a spinner in place of the chevron. */
+  isBusy?: boolean;
   trailing?: ReactNode;
 }
 
@@ -28,10 +30,12 @@ export function Row({
   value,
   hasChevron,
   isDestructive,
+  isBusy,
   trailing,
   ...pressProps
 }: RowProps) {
-  const backgroundColor = useColors()[useContext(RowBackgroundContext)];
+  const colors = useColors();
+  const backgroundColor = colors[useContext(RowBackgroundContext)];
   const content = (
     <>
       {icon && <Icon name={icon} size={20} color={isDestructive ? 'error' : 'secondaryText'} />}
@@ -51,7 +55,8 @@ export function Row({
         </AppText>
       )}
       {trailing}
-      {hasChevron && <Icon name="chevron-right" size={18} color="secondaryText" />}
+      {isBusy && <ActivityIndicator color={colors.secondaryText} />}
+      {hasChevron && !isBusy && <Icon name="chevron-right" size={18} color="secondaryText" />}
     </>
   );
 
@@ -60,6 +65,7 @@ export function Row({
     <View style={{ backgroundColor }}>
       <PressTarget
         aria-label={value === undefined ? title : `${title}, ${value}`}
+        aria-busy={isBusy}
         accessibilityHint={description}
         {...pressProps}
         style={styles.row}

@@ -4,19 +4,19 @@ import { Button } from '@/components/ui/Button';
 import { useColors } from '@/hooks/useColors';
 import { radius, spacing } from '@/theme/tokens';
 
-interface ImportProgressProps {
-  fileName: string | null;
+interface CopyProgressProps {
+  label: string;
   percent: number;
   onCancel(): void;
 }
 
-export function ImportProgress({ fileName, percent, onCancel }: ImportProgressProps) {
+export function CopyProgress({ label, percent, onCancel }: CopyProgressProps) {
   const colors = useColors();
   return (
     <>
       <View style={styles.labels}>
-        <AppText variant="row" numberOfLines={1} ellipsizeMode="middle" style={styles.fileName}>
-          {fileName ?? 'Copying into Chalkover'}
+        <AppText variant="row" numberOfLines={1} ellipsizeMode="middle" style={styles.label}>
+          {label}
         </AppText>
         <AppText color="secondaryText" isTabular>
           {percent}%
@@ -25,7 +25,7 @@ export function ImportProgress({ fileName, percent, onCancel }: ImportProgressPr
       <View
         accessible
         role="progressbar"
-        aria-label="Import progress"
+        aria-label="Progress"
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
@@ -43,7 +43,7 @@ export function ImportProgress({ fileName, percent, onCancel }: ImportProgressPr
 
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fileName: { flex: 1 },
+  label: { flex: 1 },
   track: { height: 6, borderRadius: radius.pill, overflow: 'hidden' },
   bar: { flex: 1, borderRadius: radius.pill },
 });
