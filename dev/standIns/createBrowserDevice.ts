@@ -1,10 +1,10 @@
 import type { Device } from '@/device/Device';
-import { FakeAudioInputs } from '@test/fakes/FakeAudioInputs';
 import { fakeCamera } from '@test/fakes/fakeCamera';
-import { FakeScreenRecorder } from '@test/fakes/FakeScreenRecorder';
 import { FakeSystemUi } from '@test/fakes/FakeSystemUi';
+import { BrowserAudioInputs } from './BrowserAudioInputs';
 import { BrowserFileSystem } from './BrowserFileSystem';
 import { browserPermissions } from './browserPermissions';
+import { BrowserScreenRecorder } from './BrowserScreenRecorder';
 import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { createBrowserExport } from './createBrowserExport';
 import { createBrowserMediaDecoder } from './createBrowserMediaDecoder';
@@ -18,6 +18,7 @@ export async function createBrowserDevice(): Promise<BrowserDevice> {
     BrowserFileSystem.load(),
     loadBrowserDatabase(),
   ]);
+  const audioInputs = new BrowserAudioInputs();
   const mediaDecoder = createBrowserMediaDecoder(fileSystem);
 
   // Escape stands in for Android's Back.
@@ -25,7 +26,7 @@ export async function createBrowserDevice(): Promise<BrowserDevice> {
   window.addEventListener('keydown', event => event.key === 'Escape' && systemUi.pressBack(), true);
 
   return {
-    audioInputs: new FakeAudioInputs(),
+    audioInputs,
     camera: fakeCamera,
     export: createBrowserExport(fileSystem),
     fileSystem,
@@ -38,7 +39,7 @@ export async function createBrowserDevice(): Promise<BrowserDevice> {
     mediaImporter: createBrowserMediaImporter(fileSystem),
     openDatabase: async () => database,
     permissions: browserPermissions,
-    screenRecorder: new FakeScreenRecorder(fileSystem),
+    screenRecorder: await BrowserScreenRecorder.load(fileSystem, audioInputs),
     systemUi,
     thumbnails: mediaDecoder,
     VideoPlayer: BrowserVideoPlayer,

@@ -1,16 +1,11 @@
-import type { Rect, Size } from '@/domain/geometry';
+import type { Rect } from '@/domain/geometry';
+import type { CaptureFormat } from '@/domain/recording/captureFormat';
 import type { FinishReason } from '@/domain/recording/recording';
 import type { Unsubscribe } from './Unsubscribe';
 
-export interface RecordingOptions {
+export interface RecordingOptions extends CaptureFormat {
   /** Its directory must exist. */
   outputPath: string;
-  /** Even numbers of pixels. The crop is letterboxed into this size. */
-  outputSize: Size;
-  /** Normalised to the app's window, 0 to 1, with the origin at the top left. */
-  cropRect: Rect;
-  frameRate: number;
-  videoBitRate: number;
   maxDurationMs: number;
   minFreeBytes: number;
   firstFrameTimeoutMs: number;
