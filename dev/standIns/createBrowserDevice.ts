@@ -1,11 +1,11 @@
 import type { Device } from '@/device/Device';
-import { fakeCamera } from '@test/fakes/fakeCamera';
 import { FakeSystemUi } from '@test/fakes/FakeSystemUi';
 import { BrowserAudioInputs } from './BrowserAudioInputs';
 import { BrowserFileSystem } from './BrowserFileSystem';
 import { browserPermissions } from './browserPermissions';
 import { BrowserScreenRecorder } from './BrowserScreenRecorder';
 import { BrowserVideoPlayer } from './BrowserVideoPlayer';
+import { createBrowserCamera } from './createBrowserCamera';
 import { createBrowserExport } from './createBrowserExport';
 import { createBrowserMediaDecoder } from './createBrowserMediaDecoder';
 import { createBrowserMediaImporter } from './createBrowserMediaImporter';
@@ -27,7 +27,7 @@ export async function createBrowserDevice(): Promise<BrowserDevice> {
 
   return {
     audioInputs,
-    camera: fakeCamera,
+    camera: createBrowserCamera(fileSystem),
     export: createBrowserExport(fileSystem),
     fileSystem,
     haptics: { playTick() {}, playImpact() {} },

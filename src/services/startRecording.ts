@@ -12,7 +12,7 @@ import {
 import { createTakeTitle } from '@/domain/recording/takeTitle';
 import { insertRecording, listProjectRecordings } from '@/storage/recordingRepository';
 import { createStoredPath, resolveStoredPath } from '@/storage/storedPaths';
-import { discardRecording } from './discardRecording';
+import { deleteRecording } from './deleteRecording';
 import type { ServiceContext } from './serviceContext';
 
 export interface Capture {
@@ -76,7 +76,7 @@ export async function startRecording(
   } catch (error) {
     unsubscribe();
     screenRecorder.releaseConsent();
-    if (recording) await discardRecording(context, recording);
+    if (recording) await deleteRecording(context, recording);
     throw error;
   }
 }

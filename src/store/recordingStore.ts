@@ -16,7 +16,7 @@ import {
   type RecordingState,
 } from '@/domain/recording/recordingState';
 import type { Settings } from '@/domain/settings';
-import { discardRecording } from '@/services/discardRecording';
+import { deleteRecording } from '@/services/deleteRecording';
 import { finalizeRecording } from '@/services/finalizeRecording';
 import { prepareRecording } from '@/services/prepareRecording';
 import type { ServiceContext } from '@/services/serviceContext';
@@ -58,6 +58,7 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
   const { context, project, pixelRatio, getSettings, showToast } = options;
   const { screenRecorder, systemUi } = context.device;
   let countdownTimer: ReturnType<typeof setTimeout> | undefined;
+  let preparation = Promise.resolve();
   let capture: Capture;
 
   const store = createStore<RecordingStoreState>(set => ({
@@ -89,17 +90,23 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     screenRecorder.setCropRect(getCropRect(getGeometry(), getSettings().cleanFeed));
   }
 
-  async function runPreparation(isLowStorageAccepted: boolean): Promise<void> {
+  async function runPreparation(state: RecordingState & { phase: 'preparing' }): Promise<void> {
+    const isCancelled = () => store.getState().recordingState !== state;
+    if (isCancelled()) return;
+    let result: RecordingEvent;
     try {
       const { videoBitRate } = getFormat();
-      const result = await prepareRecording(context, { videoBitRate, isLowStorageAccepted });
-      if (result.type === 'consentDenied') showToast('Allow screen capture to record.');
-      dispatchEvent(result);
-      // The user left while a system prompt was open.
-      if (getPhase() === 'idle') screenRecorder.releaseConsent();
+      const { isLowStorageAccepted } = state;
+      result = await prepareRecording(context, { videoBitRate, isLowStorageAccepted });
     } catch {
-      dispatchEvent({ type: 'failed', failure: 'startFailed' });
+      result = { type: 'failed', failure: 'startFailed' };
     }
+    if (isCancelled()) {
+      screenRecorder.releaseConsent();
+      return;
+    }
+    if (result.type === 'consentDenied') showToast('Allow screen capture to record.');
+    dispatchEvent(result);
   }
 
   async function runCapture(): Promise<void> {
@@ -121,7 +128,8 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
 
   async function runFinalization(reason: FinishReason): Promise<void> {
     if (reason === 'noFirstFrame') {
-      await discardRecording(context, capture.recording);
+      // The next launch marks the row as failed if it cannot be deleted now.
+      await deleteRecording(context, capture.recording).catch(() => {});
       dispatchEvent({ type: 'failed', failure: 'noFirstFrame' });
       return;
     }
@@ -142,7 +150,8 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
         break;
       case 'preparing':
         store.setState({ areControlsRevealed: false });
-        void runPreparation(next.isLowStorageAccepted);
+        // A cancelled preparation may still be waiting for a system prompt.
+        preparation = preparation.then(() => runPreparation(next));
         break;
       case 'countdown':
         countdownTimer = setTimeout(

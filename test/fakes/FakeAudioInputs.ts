@@ -8,6 +8,8 @@ export const BUILT_IN_INPUT: AudioInput = {
   kind: 'builtin',
 };
 
+export const BLUETOOTH_INPUT: AudioInput = { id: 'headset', name: 'Headset', kind: 'bluetooth' };
+
 export class FakeAudioInputs implements AudioInputs {
   isMonitoring = false;
   private inputs = [BUILT_IN_INPUT];

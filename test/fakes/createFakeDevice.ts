@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 import type { Device } from '@/device/Device';
 import { openServiceContext } from '@/services/openServiceContext';
 import { FakeAudioInputs } from './FakeAudioInputs';
-import { fakeCamera } from './fakeCamera';
+import { FakeCamera } from './FakeCamera';
 import { FakeExport } from './FakeExport';
 import { FakeFileSystem } from './FakeFileSystem';
 import { FakeMediaDecoder } from './FakeMediaDecoder';
@@ -23,7 +23,7 @@ export async function createFakeDevice(databaseBytes?: Uint8Array) {
 
   return {
     audioInputs: new FakeAudioInputs(),
-    camera: fakeCamera,
+    camera: new FakeCamera(fileSystem),
     export: new FakeExport(),
     fileSystem,
     haptics: { playTick() {}, playImpact() {} },

@@ -1,16 +1,15 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { isSharperInLandscape } from '@/domain/recording/captureFormat';
 import { COUNTDOWN_START } from '@/domain/recording/recordingState';
 import { useRecordingStore } from '@/hooks/recordingContext';
 import { useColors } from '@/hooks/useColors';
 import { useWindowClass } from '@/hooks/useWindowClass';
-import { radius, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { CountdownDial } from './CountdownDial';
+import { CountdownHint } from './CountdownHint';
 
 /** It has no exit animation, which would be in the first frames of the file. */
 export function Countdown({ count }: { count: number }) {
@@ -33,28 +32,26 @@ export function Countdown({ count }: { count: number }) {
         onPress={requestStop}
         style={{ backgroundColor: colors.placeholder }}
       />
-      {hasRotationHint && (
-        <View style={[styles.hint, { backgroundColor: colors.raised }]}>
-          <Icon name="rotate-cw" size={18} color="secondaryText" />
-          <AppText color="secondaryText" style={styles.hintText}>
-            For a sharper picture, turn your phone sideways before you record.
-          </AppText>
-        </View>
-      )}
+      <View style={styles.hints}>
+        {hasRotationHint && (
+          <CountdownHint
+            icon="rotate-cw"
+            text="For a sharper picture, turn your phone sideways before you record."
+          />
+        )}
+        {/* iOS leaves notifications out of the capture by itself. */}
+        {Platform.OS === 'android' && (
+          <CountdownHint
+            icon="bell-off"
+            text="Turn on Do Not Disturb to keep notifications out of your recording."
+          />
+        )}
+      </View>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   countdown: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
-  hint: {
-    maxWidth: 290,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radius.card,
-  },
-  hintText: { flexShrink: 1 },
+  hints: { gap: spacing.sm },
 });

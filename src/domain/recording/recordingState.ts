@@ -94,8 +94,8 @@ export function reduceRecordingState(state: RecordingState, event: RecordingEven
 
     case 'stopping':
       if (event.type === 'captureFinished') return { phase: 'finalizing', reason: event.reason };
-      if (event.type === 'failed')
-        return { phase: 'failed', reason: 'error', failure: event.failure };
+      // The stop cancelled a start that was still pending.
+      if (event.type === 'failed') return IDLE_STATE;
       return state;
 
     case 'finalizing':

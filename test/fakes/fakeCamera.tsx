@@ -1,8 +1,0 @@
-import { StyleSheet, View } from 'react-native';
-import type { Camera } from '@/device/Camera';
-
-export const fakeCamera: Camera = {
-  getCapabilities: async () => ({ positions: ['front', 'rear'], supportsMultiCamera: true }),
-  Session: ({ children }) => children,
-  Preview: ({ position }) => <View testID={`camera-${position}`} style={StyleSheet.absoluteFill} />,
-};
