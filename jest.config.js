@@ -13,6 +13,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',
   ],
+  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   testTimeout: 30_000,
 };

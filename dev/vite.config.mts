@@ -30,6 +30,8 @@ function compileWorklets(): Plugin {
 
 export default defineConfig(({ mode }) => ({
   root: resolveFromRoot('dev'),
+  // Test runs on different ports share no cache, as they share no output directory.
+  cacheDir: resolveFromRoot(`node_modules/.vite/${process.env.PREVIEW_PORT ?? 'default'}`),
   plugins: [compileWorklets()],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
   oxc: { jsx: { runtime: 'automatic' } },
