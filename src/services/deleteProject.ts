@@ -1,6 +1,8 @@
 import { deleteProjectRow, findProject } from '@/storage/projectRepository';
 import { deleteRecordingRow, listProjectRecordings } from '@/storage/recordingRepository';
 import { runTransaction } from '@/storage/runTransaction';
+import { resolveStoredPath } from '@/storage/storedPaths';
+import { removeFilmstripThumbnails } from './filmstripThumbnails';
 import { removeStoredFiles } from './removeStoredFiles';
 import type { ServiceContext } from './serviceContext';
 
@@ -23,4 +25,8 @@ export async function deleteProject(
     project.thumbnailPath,
     ...recordings.flatMap(recording => [recording.filePath, recording.thumbnailPath]),
   ]);
+  if (project.mediaPath !== null) {
+    const mediaPath = resolveStoredPath(device.fileSystem, project.mediaPath);
+    await Promise.allSettled([removeFilmstripThumbnails(device.fileSystem, mediaPath)]);
+  }
 }
