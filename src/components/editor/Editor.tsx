@@ -18,6 +18,7 @@ import { useSceneSnapshot } from '@/hooks/useSceneSnapshot';
 import { renderExportImage } from '@/services/renderExportImage';
 import { EditorProvider, type EditorContextValue } from './editorContext';
 import { EditorStage } from './EditorStage';
+import { PlaybackErrorDialog } from './PlaybackErrorDialog';
 import { getRectStyle, Region } from './Region';
 
 /** The controls have fixed heights, so that the picture never moves. Sheets scale fully. */
@@ -89,6 +90,7 @@ export function Editor({ session, onBack, onOpenRecording }: EditorProps) {
           renderImage={() => renderExportImage(context, getScene())}
           onOpenRecording={onOpenRecording}
         />
+        {session.project.mode === 'video' && <PlaybackErrorDialog />}
         <RecordingOverlays />
       </Screen>
       <MaxFontScaleContext value={MAX_CONTROL_FONT_SCALE}>
