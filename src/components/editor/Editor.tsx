@@ -80,8 +80,12 @@ export function Editor({ session, onBack, onOpenRecording }: EditorProps) {
           )}
         </MaxFontScaleContext>
         <ToolSheet isOpen={openPanel === 'toolSheet'} onClose={closePanel} />
-        {session.project.mode === 'video' && (
-          <LayerSheet isOpen={openPanel === 'layerSheet'} onClose={closePanel} />
+        {session.media.mode === 'video' && (
+          <LayerSheet
+            isOpen={openPanel === 'layerSheet'}
+            videoPath={session.media.path}
+            onClose={closePanel}
+          />
         )}
         <ExportSheet
           isOpen={openPanel === 'exportSheet'}

@@ -20,9 +20,9 @@ export function PanelControls({ isLayerPanelOpen }: { isLayerPanelOpen: boolean 
       <Region rect={layout.bands.left} style={controlStyles.centered}>
         <Toolbar isVertical />
       </Region>
-      {hasTimeline && isLayerPanelOpen && !isRecording && (
+      {session.media.mode === 'video' && isLayerPanelOpen && !isRecording && (
         <Region rect={layout.bands.right} style={styles.layerPanel}>
-          <LayerList />
+          <LayerList videoPath={session.media.path} />
         </Region>
       )}
       <Region rect={layout.bands.bottom}>

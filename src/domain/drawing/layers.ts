@@ -57,3 +57,8 @@ export function getRangeRefusal({ startMs, endMs }: LayerRange): string | null {
   if (endMs === null || startMs < endMs) return null;
   return `A layer must end after it starts. This one would start at ${formatTimecode(startMs)} and end at ${formatTimecode(endMs)}.`;
 }
+
+/** `endMs` is the layer's resolved end. */
+export function describeLayerEnd(endMs: number | null, durationMs: number): string {
+  return endMs === null || endMs >= durationMs ? 'until the end' : `until ${formatTimecode(endMs)}`;
+}

@@ -52,3 +52,11 @@ export function applyPinch(
     y: getShift(zoom.y, from.y / viewportSize.height, to.y / viewportSize.height),
   };
 }
+
+export function convertViewportToMedia(point: Point, transform: ViewTransform): Point {
+  'worklet';
+  return {
+    x: (point.x - transform.x) / transform.scale,
+    y: (point.y - transform.y) / transform.scale,
+  };
+}

@@ -1,4 +1,5 @@
 import type { Database } from '@/device/Database';
+import type { Unsubscribe } from '@/device/Unsubscribe';
 import type { Layer } from '@/domain/drawing/layers';
 import { deleteLayerRow, saveLayer } from '@/storage/layerRepository';
 import { findProject, updateProject } from '@/storage/projectRepository';
@@ -18,8 +19,7 @@ const writers = new WeakMap<Database, LayerWriter>();
 export class LayerWriter {
   private readonly unsavedChanges = new Map<string, LayerChanges>();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  /** Called after each attempt to write. */
-  onFlush: (() => void) | null = null;
+  private readonly retryListeners = new Set<() => void>();
 
   private constructor(private readonly database: Database) {}
 
@@ -31,6 +31,12 @@ export class LayerWriter {
 
   getUnsavedChanges(projectId: string): LayerChanges {
     return this.unsavedChanges.get(projectId) ?? new Map();
+  }
+
+  /** `listener` runs after each retry, whether or not it succeeded. */
+  addRetryListener(listener: () => void): Unsubscribe {
+    this.retryListeners.add(listener);
+    return () => this.retryListeners.delete(listener);
   }
 
   write(projectId: string, layerId: string, layer: Layer | null): void {
@@ -46,9 +52,13 @@ export class LayerWriter {
         this.unsavedChanges.delete(projectId);
       }
     } catch {
-      this.retryTimer = setTimeout(() => this.flush(), RETRY_INTERVAL_MS);
+      this.retryTimer = setTimeout(() => this.retry(), RETRY_INTERVAL_MS);
     }
-    this.onFlush?.();
+  }
+
+  private retry(): void {
+    this.flush();
+    this.retryListeners.forEach(listener => listener());
   }
 
   private saveChanges(projectId: string, changes: LayerChanges): void {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Database } from '@/device/Database';
+import type { Unsubscribe } from '@/device/Unsubscribe';
 import {
   findVisibleLayers,
   sortLayers,
@@ -17,6 +18,8 @@ export class ProjectLayers {
   headers: readonly LayerHeader[];
   /** Layers that failed validation. They are skipped, and their rows are left untouched. */
   unreadableCount: number;
+  /** The number of writes so far. */
+  revision = 0;
   private readonly loadedLayers = new Map<string, Layer>();
   private readonly writer: LayerWriter;
 
@@ -33,6 +36,10 @@ export class ProjectLayers {
 
   get hasUnsavedChanges(): boolean {
     return this.writer.getUnsavedChanges(this.projectId).size > 0;
+  }
+
+  addRetryListener(listener: () => void): Unsubscribe {
+    return this.writer.addRetryListener(listener);
   }
 
   /** Returns null for a layer that does not exist or cannot be read. */
@@ -63,6 +70,7 @@ export class ProjectLayers {
   /** Null deletes the layer. */
   writeLayer(id: string, layer: Layer | null): void {
     this.replaceLayer(id, layer);
+    this.revision += 1;
     this.writer.write(this.projectId, id, layer);
   }
 
