@@ -1,6 +1,6 @@
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import Video, { type OnSeekData, type VideoRef } from 'react-native-video';
+import Video, { type VideoRef } from 'react-native-video';
 import type { VideoPlayerProps } from '@/device/VideoPlayer';
 import { getLastFrameIndex } from '@/domain/frames/frameTable';
 import { getAndroidSeekTargetMs, getIosSeekTargetMs } from '@/domain/frames/seekTarget';
@@ -8,13 +8,18 @@ import { getAndroidSeekTargetMs, getIosSeekTargetMs } from '@/domain/frames/seek
 /** One display frame. Drawings follow these reports, so a longer interval makes them late. */
 const PROGRESS_INTERVAL_MS = 16;
 
-/** Android reports the target after rounding it through a 32-bit float. */
+/** Covers a 32-bit float and iOS's truncation. Targets at 240 fps are at least 4 ms apart. */
 const SEEK_MATCH_TOLERANCE_MS = 1.5;
 
 interface Seek {
   frameIndex: number;
   targetMs: number;
   resolve(): void;
+}
+
+function resolveIfAtTarget(seek: Seek | null, timeSeconds: number): void {
+  if (seek && Math.abs(timeSeconds * 1000 - seek.targetMs) < SEEK_MATCH_TOLERANCE_MS)
+    seek.resolve();
 }
 
 export function NativeVideoPlayer({
@@ -29,14 +34,13 @@ export function NativeVideoPlayer({
   onInterruption,
   onError,
 }: VideoPlayerProps) {
+  const isIos = Platform.OS === 'ios';
   const videoRef = useRef<VideoRef>(null);
   /** The newest seek, until playback moves the player away from its target. */
   const seekRef = useRef<Seek | null>(null);
-  // A new `source` object would be sent to the native view on every render.
   const source = useMemo(() => ({ uri }), [uri]);
 
   useImperativeHandle(ref, () => {
-    const isIos = Platform.OS === 'ios';
     const getSeekTargetMs = isIos ? getIosSeekTargetMs : getAndroidSeekTargetMs;
     const seekToTime = (timeMs: number) => videoRef.current?.seek(timeMs / 1000, 0);
 
@@ -49,22 +53,25 @@ export function NativeVideoPlayer({
       seekToFrame: frameIndex =>
         new Promise(resolve => {
           const targetMs = getSeekTargetMs(frameTable, frameIndex);
-          const isAtTarget = seekRef.current?.targetMs === targetMs;
-          seekRef.current = { frameIndex, targetMs, resolve };
-          // Both players ignore a seek to their position. iOS has kept the picture and would send
-          // no event. Android draws the next frame on a new surface, so it has to decode again.
-          if (isAtTarget && isIos) return resolve();
-          if (isAtTarget) seekToTime(targetMs + 1);
+          const seek = { frameIndex, targetMs, resolve };
+          const previousSeek = seekRef.current;
+          const isRepeated = previousSeek?.targetMs === targetMs;
+          seekRef.current = seek;
+
+          // iOS sends no event for a seek to its position, where playback too may have stopped.
+          if (isIos && (isRepeated || previousSeek === null)) {
+            videoRef.current?.getCurrentPosition().then(
+              timeSeconds => resolveIfAtTarget(seek, timeSeconds),
+              // Without a position, the seek's event or its timeout remains.
+              () => {},
+            );
+          }
+          // Android decodes nothing for such a seek, yet a new surface shows the next frame.
+          if (!isIos && isRepeated) seekToTime(targetMs + 1);
           seekToTime(targetMs);
         }),
     };
-  }, [frameTable]);
-
-  function handleSeek({ seekTime }: OnSeekData) {
-    const seek = seekRef.current;
-    // iOS also reports a seek that a newer one interrupted.
-    if (seek && Math.abs(seekTime * 1000 - seek.targetMs) < SEEK_MATCH_TOLERANCE_MS) seek.resolve();
-  }
+  }, [frameTable, isIos]);
 
   function handleEnd() {
     // Android sends this instead of `onSeek` when a seek reaches the end.
@@ -84,7 +91,8 @@ export function NativeVideoPlayer({
       muted={isMuted}
       controls={false}
       focusable={false}
-      progressUpdateInterval={PROGRESS_INTERVAL_MS}
+      // iOS measures the interval in media time, Android in real time.
+      progressUpdateInterval={isIos ? PROGRESS_INTERVAL_MS * rate : PROGRESS_INTERVAL_MS}
       // The app owns the audio session, and a focus request would interrupt its own recording.
       disableAudioSessionManagement
       disableFocus
@@ -95,7 +103,8 @@ export function NativeVideoPlayer({
       // Otherwise iOS pauses and resumes by itself, behind the playback store.
       playWhenInactive
       onLoad={onReady}
-      onSeek={handleSeek}
+      // iOS also reports a seek that a newer one interrupted.
+      onSeek={({ seekTime }) => resolveIfAtTarget(seekRef.current, seekTime)}
       onProgress={({ currentTime }) => onProgress(Math.round(currentTime * 1e6))}
       onEnd={handleEnd}
       onAudioBecomingNoisy={onInterruption}

@@ -23,3 +23,5 @@ captureScene('playback-go-to-frame', async page => {
   await page.getByLabel('Frame or time').fill('2:30');
   await getButton(page, 'Go').click();
 });
+
+captureScene('playback-approximate', page => openClip(page, 'unreadableFrameTable'));

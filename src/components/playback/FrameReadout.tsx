@@ -37,5 +37,6 @@ export function FrameReadout({ isStacked = false, isEditable = false }: FrameRea
 
 const styles = StyleSheet.create({
   readout: { flexShrink: 1, height: sizes.touchTarget, justifyContent: 'center' },
-  stacked: { maxWidth: 104 },
+  // A fixed width, so that a filmstrip beside it does not resize under the finger.
+  stacked: { width: 104 },
 });

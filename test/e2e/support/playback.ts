@@ -116,3 +116,64 @@ export async function dragControl(
   await sendEvent('mouseReleased', toX, sampleCount * SAMPLE_INTERVAL_MS + (isFling ? 0 : 200));
   await session.detach();
 }
+
+export interface PresentedFrame {
+  readout: number;
+  picture: number;
+}
+
+/** Defines `readVideoStamp(video)` in the page, for runs of frames too long for screenshots. */
+async function defineStampReader(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const context = new OffscreenCanvas(16, 4).getContext('2d', { willReadFrequently: true })!;
+    context.imageSmoothingEnabled = false;
+    window.readVideoStamp = video => {
+      context.drawImage(video, 0, 0, 16, 4);
+      const { data } = context.getImageData(0, 0, 16, 1);
+      let stamp = 0;
+      for (let bit = 0; bit < 16; bit += 1) if (data[4 * bit] > 127) stamp += 2 ** bit;
+      return stamp;
+    };
+  });
+}
+
+declare global {
+  interface Window {
+    readVideoStamp(video: HTMLVideoElement): number;
+  }
+}
+
+/** Presses a step button `stepCount` times, and returns the stamp of each presented frame. */
+export async function stepAndReadStamps(
+  page: Page,
+  buttonName: 'Next frame' | 'Previous frame',
+  stepCount: number,
+): Promise<number[]> {
+  await defineStampReader(page);
+  return getButton(page, buttonName).evaluate(async (button: HTMLElement, count) => {
+    const video = document.querySelector('video')!;
+    const stamps: number[] = [];
+    while (stamps.length < count) {
+      button.click();
+      await new Promise(resolve => video.addEventListener('seeked', resolve, { once: true }));
+      stamps.push(window.readVideoStamp(video));
+    }
+    return stamps;
+  }, stepCount);
+}
+
+/** Samples the picture and the readout at each presented frame. Returns a reader of the samples. */
+export async function recordPresentedFrames(page: Page): Promise<() => Promise<PresentedFrame[]>> {
+  await defineStampReader(page);
+  const samples = await getReadout(page).evaluateHandle(readoutElement => {
+    const video = document.querySelector('video')!;
+    const frames: PresentedFrame[] = [];
+    video.requestVideoFrameCallback(function sampleFrame() {
+      video.requestVideoFrameCallback(sampleFrame);
+      const picture = window.readVideoStamp(video);
+      frames.push({ picture, readout: Number(/Frame (\d+)/.exec(readoutElement.textContent)![1]) });
+    });
+    return frames;
+  });
+  return () => samples.jsonValue();
+}
