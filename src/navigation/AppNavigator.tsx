@@ -3,8 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useColors, useIsDark } from '@/hooks/useColors';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { LibraryScreen } from '@/screens/LibraryScreen';
+import { LicensesScreen } from '@/screens/LicensesScreen';
 import { RecordingDetailScreen } from '@/screens/RecordingDetailScreen';
 import type { RouteParams } from '@/screens/routes';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -20,6 +22,8 @@ export function AppNavigator() {
         {/* The swipe-back gesture would steal a stroke that starts near the edge. */}
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="RecordingDetail" component={RecordingDetailScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

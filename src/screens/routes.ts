@@ -5,6 +5,7 @@ export type RouteParams = {
   Editor: { projectId: string };
   RecordingDetail: { recordingId: string };
   Settings: undefined;
+  Licenses: undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
