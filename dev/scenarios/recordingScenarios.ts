@@ -42,12 +42,15 @@ const limitCameras =
   ({ camera }) => ({ camera: { ...camera, getCapabilities: async () => capabilities } });
 
 export const scenarios: Record<string, Scenario> = {
-  /** The X key turns the headset off. The recorder keeps the browser's real microphone. */
+  /** The X key turns the headset off and on. The recorder keeps the browser's real microphone. */
   bluetoothHeadset() {
     const audioInputs = new FakeAudioInputs();
     audioInputs.setInputs([BUILT_IN_INPUT, BLUETOOTH_INPUT]);
     setInterval(() => audioInputs.levelEmitter.emit(0.03 + 0.03 * Math.random()), 66);
-    addTrigger(() => audioInputs.setInputs([BUILT_IN_INPUT]));
+    addTrigger(async () => {
+      const isConnected = (await audioInputs.getRoute()).inputs.includes(BLUETOOTH_INPUT);
+      audioInputs.setInputs(isConnected ? [BUILT_IN_INPUT] : [BUILT_IN_INPUT, BLUETOOTH_INPUT]);
+    });
     return { audioInputs };
   },
   microphoneDenied: denyPermission('microphone'),
@@ -55,8 +58,8 @@ export const scenarios: Record<string, Scenario> = {
   captureDenied: ({ fileSystem }) => ({
     screenRecorder: Object.assign(new FakeScreenRecorder(fileSystem), { consent: 'denied' }),
   }),
-  /** The recorder writes an empty file. */
-  unplayableRecording: ({ fileSystem }) => ({ screenRecorder: new FakeScreenRecorder(fileSystem) }),
+  /** It captures nothing and writes an empty file. */
+  blankRecorder: ({ fileSystem }) => ({ screenRecorder: new FakeScreenRecorder(fileSystem) }),
   /** Finalizing never ends. */
   slowFinalizing: ({ thumbnails }) => ({
     thumbnails: {
@@ -72,6 +75,7 @@ export const scenarios: Record<string, Scenario> = {
   incomingCall: finishOnTrigger('interruption'),
   singleCamera: limitCameras({ positions: ['front'], supportsMultiCamera: false }),
   noMultiCamera: limitCameras({ positions: ['front', 'rear'], supportsMultiCamera: false }),
+  blankCamera: ({ fileSystem }) => ({ camera: new FakeCamera(fileSystem) }),
   cameraInUse: ({ fileSystem }) => ({
     camera: Object.assign(new FakeCamera(fileSystem), { isInUseByAnotherApp: true }),
   }),

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   GestureStateManager,
   useManualGesture,
@@ -17,6 +18,8 @@ export function useStopGesture(isStylusDown: SharedValue<boolean>) {
   const isRecording = useRecordingPhase() === 'recording';
   const requestStop = useRecordingStore(state => state.requestStop);
   const tapState = useSharedValue(INITIAL_DOUBLE_TAP_STATE);
+  // Fingers may have been down when the previous recording ended.
+  useEffect(() => tapState.set(INITIAL_DOUBLE_TAP_STATE), [tapState, isRecording]);
 
   function handleTouches(type: TouchChange['type'], event: GestureTouchEvent): void {
     'worklet';

@@ -4,6 +4,7 @@ import type { Project } from '@/domain/project';
 import {
   getCaptureFormat,
   getCropRect,
+  trimToMediaAspect,
   type CaptureFormat,
   type ViewportGeometry,
 } from '@/domain/recording/captureFormat';
@@ -67,7 +68,7 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     areControlsRevealed: false,
     setControlsRevealed: areControlsRevealed => set({ areControlsRevealed }),
     setViewportRect(viewportRect, windowSize) {
-      set({ geometry: { viewportRect, windowSize } });
+      set({ geometry: { viewportRect: trimToMediaAspect(viewportRect, project), windowSize } });
       if (getPhase() === 'recording') sendCropRect();
     },
     requestStart: () => dispatchEvent({ type: 'startRequested' }),

@@ -49,7 +49,10 @@ export function CameraProvider({ isLive, children }: { isLive: boolean; children
   }, [isInFront, live, pip, runCameras]);
 
   const cameraCount = capabilities?.positions.length;
-  const pipLimitation = capabilities && findPipLimitation(capabilities, isLive);
+  const pipLimitation =
+    isLive && status === 'denied'
+      ? 'liveDenied'
+      : capabilities && findPipLimitation(capabilities, isLive);
   let problem: CameraProblem | null = null;
   if (status === 'denied') problem = 'denied';
   else if (cameraCount === 0) problem = 'noCamera';
@@ -62,7 +65,7 @@ export function CameraProvider({ isLive, children }: { isLive: boolean; children
       problem,
       isPermitted,
       // Over Live, it stays hidden until the device is known to run two cameras.
-      isPipVisible: isLive && problem !== 'denied' ? pip !== null : pipEnabled,
+      isPipVisible: isLive ? pip !== null : pipEnabled,
       pipLimitation,
       canFlip: cameraCount === 2 && problem !== 'denied',
       flipCamera: () =>

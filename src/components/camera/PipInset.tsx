@@ -26,7 +26,7 @@ const ICON_FRACTION = 0.34;
 /** The draggable camera window. A tap hides or shows its menu, which a recording never shows. */
 export function PipInset({ viewportSize }: { viewportSize: Size }) {
   const colors = useColors();
-  const { problem } = useCamera();
+  const { problem, assignment } = useCamera();
   const { isActive } = useRecordingUi();
   const corner = useSettingsStore(state => state.settings.pipCorner);
   const updateSettings = useSettingsStore(state => state.updateSettings);
@@ -43,8 +43,8 @@ export function PipInset({ viewportSize }: { viewportSize: Size }) {
     else toggleMenu();
   }
 
-  // A crossed-out camera is of no use to the people who watch the recording.
-  if (problem && isActive) return null;
+  // Live has its own notice, and a recording should not show a crossed-out camera.
+  if (problem && (assignment.live || isActive)) return null;
 
   const edge = restingRect.width;
   const shape = { width: edge, height: edge, borderRadius: edge * CORNER_RADIUS_FRACTION };

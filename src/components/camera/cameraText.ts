@@ -17,6 +17,7 @@ export const CAMERA_PROBLEM_TEXT: Record<CameraProblem, { title: string; message
 };
 
 export const PIP_LIMITATION_TEXT: Record<PipLimitation, string> = {
+  liveDenied: 'Turn on camera access in Settings first.',
   noCamera: 'This device has no camera.',
   singleCamera: 'Live is using the only camera on this device.',
   noMultiCamera: "This device can't run both cameras at once.",

@@ -12,7 +12,7 @@ export interface CameraAssignment {
   pip: CameraPosition | null;
 }
 
-export type PipLimitation = 'noCamera' | 'singleCamera' | 'noMultiCamera';
+export type PipLimitation = 'noCamera' | 'singleCamera' | 'noMultiCamera' | 'liveDenied';
 
 export function getOppositePosition(position: CameraPosition): CameraPosition {
   return position === 'front' ? 'rear' : 'front';

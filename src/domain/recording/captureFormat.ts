@@ -1,4 +1,5 @@
-import { limitSize, type Rect, type Size } from '@/domain/geometry';
+import { fitRect, limitSize, type Rect, type Size } from '@/domain/geometry';
+import type { Project } from '@/domain/project';
 import type { RecordingQuality } from '@/domain/settings';
 
 const FRAME_RATE = 30;
@@ -25,6 +26,14 @@ export interface CaptureFormat {
 }
 
 const roundToEven = (value: number): number => Math.max(2, 2 * Math.round(value / 2));
+
+/** The viewport is rounded to whole points, which would make a 16:9 recording 1932 × 1080. */
+export function trimToMediaAspect(
+  viewportRect: Rect,
+  { width, height }: Pick<Project, 'width' | 'height'>,
+): Rect {
+  return width && height ? fitRect({ width, height }, viewportRect) : viewportRect;
+}
 
 /** Clean feed captures the viewport. Otherwise the whole window is captured. */
 export function getCropRect(
