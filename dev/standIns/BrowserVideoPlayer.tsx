@@ -1,11 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, type CSSProperties } from 'react';
 import type { VideoPlayerProps } from '@/device/VideoPlayer';
+import { ROUNDING_MARGIN_US, seekVideoElement } from './seekVideoElement';
 
-/**
- * Chromium and the frame table round the same timestamp separately. A seek aims no further into
- * the frame, because Chromium shifts a clip that is trimmed inside a frame earlier.
- */
-const ROUNDING_MARGIN_US = 100;
 const MAX_CLOCK_LAG_SECONDS = 0.05;
 
 const VIDEO_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
@@ -25,25 +21,21 @@ export function BrowserVideoPlayer({
 
   useImperativeHandle(ref, () => {
     const video = videoRef.current!;
+    let seekController = new AbortController();
     return {
       // A pause before playback has started rejects the promise.
       play: () => video.play().catch(() => {}),
       pause: () => video.pause(),
-      seekToFrame: frameIndex =>
-        new Promise(resolve => {
-          const targetSeconds = (frameTable.frameTimesUs[frameIndex] + ROUNDING_MARGIN_US) / 1e6;
-          const isClamped = targetSeconds > video.duration;
-          const seekToTarget = () => (video.currentTime = targetSeconds);
-          video.onseeked = () => resolve();
-          // `duration` omits a first frame's offset until a seek makes Chromium read to the end.
-          video.ondurationchange = isClamped ? seekToTarget : null;
-          seekToTarget();
-        }),
+      seekToFrame(frameIndex) {
+        seekController.abort();
+        seekController = new AbortController();
+        return seekVideoElement(video, frameTable.frameTimesUs[frameIndex], seekController.signal);
+      },
     };
   }, [frameTable]);
 
   useEffect(() => {
-    videoRef.current!.playbackRate = rate;
+    Object.assign(videoRef.current!, { defaultPlaybackRate: rate, playbackRate: rate });
   }, [rate]);
 
   useEffect(() => {

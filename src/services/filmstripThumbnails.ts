@@ -7,7 +7,7 @@ const THUMBNAIL_MAX_EDGE_PX = 240;
 const SAMPLE_COUNT = 32;
 
 /** A stored video's file name is unique and, unlike its directory, survives an app update. */
-function getCacheDirectory(fileSystem: FileSystem, videoPath: string): string {
+export function getVideoCacheDirectory(fileSystem: FileSystem, videoPath: string): string {
   return `${fileSystem.cacheDirectory}/filmstrip/${videoPath.split('/').pop()}`;
 }
 
@@ -32,7 +32,7 @@ export async function loadFilmstripThumbnails(
     Array.from({ length: tileCount }, async (_, tileIndex) => {
       const sampleIndex = Math.floor(((tileIndex + 0.5) / tileCount) * SAMPLE_COUNT);
       const timeMs = startMs + ((sampleIndex + 0.5) / SAMPLE_COUNT) * (endMs - startMs);
-      const outputPath = `${getCacheDirectory(fileSystem, videoPath)}/${sampleIndex}.jpg`;
+      const outputPath = `${getVideoCacheDirectory(fileSystem, videoPath)}/${sampleIndex}.jpg`;
       return { tileIndex, timeMs, outputPath, isCached: await fileSystem.exists(outputPath) };
     }),
   );
@@ -59,5 +59,5 @@ export function removeFilmstripThumbnails(
   fileSystem: FileSystem,
   videoPath: string,
 ): Promise<void> {
-  return fileSystem.remove(getCacheDirectory(fileSystem, videoPath));
+  return fileSystem.remove(getVideoCacheDirectory(fileSystem, videoPath));
 }

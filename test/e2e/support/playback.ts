@@ -143,7 +143,7 @@ declare global {
   }
 }
 
-/** Presses a step button `stepCount` times, and returns the stamp of each presented frame. */
+/** Presses a step button `stepCount` times, and returns the picture's stamp after each step. */
 export async function stepAndReadStamps(
   page: Page,
   buttonName: 'Next frame' | 'Previous frame',
@@ -156,6 +156,7 @@ export async function stepAndReadStamps(
     while (stamps.length < count) {
       button.click();
       await new Promise(resolve => video.addEventListener('seeked', resolve, { once: true }));
+      while (video.seeking || !video.paused) await new Promise(requestAnimationFrame);
       stamps.push(window.readVideoStamp(video));
     }
     return stamps;
