@@ -43,6 +43,6 @@ export function useStopGesture(isStylusDown: SharedValue<boolean>) {
     onTouchesDown: event => handleTouches('down', event),
     onTouchesMove: event => handleTouches('move', event),
     onTouchesUp: event => handleTouches('up', event),
-    onTouchesCancel: () => tapState.set(INITIAL_DOUBLE_TAP_STATE),
+    onTouchesCancel: event => handleTouches('cancel', event),
   });
 }

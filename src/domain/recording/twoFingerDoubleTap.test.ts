@@ -32,7 +32,14 @@ test('it is recognised right after a stroke', () => {
   expect(isRecognized(stroke, createTap(100), createTap(300))).toBe(true);
 });
 
+const CANCEL = { type: 'cancel', touches: [], timeMs: 0 };
+
+test('a cancel event after the fingers have lifted does not discard the first tap', () => {
+  expect(isRecognized(createTap(0), [CANCEL], createTap(200))).toBe(true);
+});
+
 test.each([
+  ['a cancelled tap', [createTap(0), createTap(200).slice(0, 2), [CANCEL], createTap(300)]],
   ['one tap', [createTap(0)]],
   ['one finger in the first tap', [createTap(0, { fingerCount: 1 }), createTap(200)]],
   ['one finger in the second tap', [createTap(0), createTap(200, { fingerCount: 1 })]],

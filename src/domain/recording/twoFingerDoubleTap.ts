@@ -10,7 +10,7 @@ export interface TouchPoint extends Point {
 }
 
 export interface TouchChange {
-  type: 'down' | 'move' | 'up';
+  type: 'down' | 'move' | 'up' | 'cancel';
   touches: TouchPoint[];
   timeMs: number;
 }
@@ -71,6 +71,10 @@ export function reduceDoubleTapState(state: DoubleTapState, change: TouchChange)
       isRecognized: false,
     };
   }
+
+  // Ending the gesture after the last finger has lifted may cancel that finger once more.
+  if (type === 'cancel')
+    return state.origins.length > 0 ? INITIAL_DOUBLE_TAP_STATE : { ...state, isRecognized: false };
 
   const hasMoved = state.hasMoved || touches.some(touch => hasLeftOrigin(touch, state.origins));
   if (type === 'move') return { ...state, hasMoved };
