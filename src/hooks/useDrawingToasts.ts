@@ -13,7 +13,7 @@ export function useDrawingToasts(store: DrawingStore): void {
       if (status.unreadableLayerCount > previous.unreadableLayerCount) {
         showToast("A layer couldn't be read and is hidden. The others are fine.", 'error');
       } else if (status.hasUnsavedChanges && !previous.hasUnsavedChanges) {
-        showToast('Storage is full. Your drawing will be saved once you free some space.', 'error');
+        showToast("Your drawing isn't saved yet. It will be once you free some space.", 'error');
       } else if (previous.hasUnsavedChanges && !status.hasUnsavedChanges) {
         showToast('Your drawing is saved.');
       }

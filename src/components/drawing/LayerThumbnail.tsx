@@ -32,5 +32,5 @@ export function LayerThumbnail({ layer, videoPath }: { layer: LayerHeader; video
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 72, height: 44, borderRadius: radius.thumbnail, overflow: 'hidden' },
+  thumbnail: { width: 78, height: 44, borderRadius: radius.thumbnail, overflow: 'hidden' },
 });

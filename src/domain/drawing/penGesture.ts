@@ -35,6 +35,7 @@ export function startPenGesture(
   const { style, mediaSize, transform } = options;
   const points: StrokePoint[] = [];
   let shape: { isLine: boolean; points: StrokePoint[] } | null = null;
+  let shownPointCount = 0;
   let lineAngle: number | null = null;
   let keptSample = firstSample;
   let latestSample = firstSample;
@@ -52,7 +53,11 @@ export function startPenGesture(
     const { x, y } = getPosition(sample);
     const t = Math.round(sample.timeMs - firstSample.timeMs);
     points.push({ x, y, pressure: sample.pressure, tilt: sample.tilt, t });
-    options.showPoints(points, points.length - 1);
+  }
+
+  function showNewPoints(): void {
+    options.showPoints(points, shownPointCount);
+    shownPointCount = points.length;
   }
 
   function setLineAngle(angle: number | null): void {
@@ -98,6 +103,8 @@ export function startPenGesture(
   }
 
   appendPoint(firstSample);
+  // A finger may be a palm or half of a two-finger gesture, whose dot must not flash in a recording.
+  if (firstSample.isStylus) showNewPoints();
 
   return {
     addSample(sample) {
@@ -106,7 +113,10 @@ export function startPenGesture(
         if (shape.isLine) showLine();
         return;
       }
-      if (getDistance(keptSample, sample) >= MIN_SAMPLE_DISTANCE_PT) appendPoint(sample);
+      if (getDistance(keptSample, sample) >= MIN_SAMPLE_DISTANCE_PT) {
+        appendPoint(sample);
+        showNewPoints();
+      }
       if (getDistance(holdSample, sample) > HOLD_TOLERANCE_PT) {
         stopHolding();
         holdSample = sample;
@@ -116,8 +126,11 @@ export function startPenGesture(
 
     finish() {
       stopHolding();
-      // The stroke ends where the pointer did, even if that sample was too close to be kept.
-      if (!shape && latestSample !== keptSample) appendPoint(latestSample);
+      if (!shape) {
+        // The stroke ends where the pointer did, even if that sample was too close to be kept.
+        if (latestSample !== keptSample) appendPoint(latestSample);
+        showNewPoints();
+      }
       options.onFinish({ ...style, points }, shape && { ...style, points: shape.points });
     },
 

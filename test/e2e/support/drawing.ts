@@ -1,5 +1,6 @@
-import type { CDPSession, Page } from '@playwright/test';
-import { getViewport } from './app';
+import { expect, type CDPSession, type Page } from '@playwright/test';
+import { getFixturePath, getViewport, openApp, openInEditor } from './app';
+import { getProjectCards } from './library';
 import { captureViewport, getPixel, isSimilarColor, type Bitmap, type Rgb } from './pixels';
 
 /** Fractions of the media viewport. */
@@ -132,4 +133,31 @@ export function measureThickness(
     if (isStroke(getPixel(bitmap, x, (row + 0.5) / (bitmap.height - 1)))) pixelCount += 1;
   }
   return pixelCount;
+}
+
+/** Waits until the default ink shows at each of `present` and at none of `absent`. */
+export async function expectInk(
+  page: Page,
+  present: Position[],
+  absent: Position[] = [],
+): Promise<void> {
+  await expect
+    .poll(() => findInk(page, ...present, ...absent))
+    .toEqual([...present.map(() => true), ...absent.map(() => false)]);
+}
+
+export const createHorizontalPath = (y: number): Position[] =>
+  createLinePath([0.2, y], [0.8, y], 3);
+
+/** Opens an image of one dark colour. */
+export async function openBoard(page: Page, ...fakes: string[]): Promise<Pointers> {
+  await openInEditor(page, getFixturePath('import/board.png'), ...fakes);
+  return Pointers.attach(page);
+}
+
+/** Restarts the app, and opens its only project. */
+export async function reopenProject(page: Page, ...fakes: string[]): Promise<void> {
+  await openApp(page, ...fakes);
+  await getProjectCards(page).click();
+  await getViewport(page).waitFor();
 }
