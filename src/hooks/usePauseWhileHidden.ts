@@ -1,22 +1,35 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { AppState } from 'react-native';
 import { usePlaybackStoreApi } from './playbackContext';
 
-/** Pauses when the screen loses focus or the app leaves the foreground, and restores the frame on return. */
+/** Android recreates the video surface after the app or the screen has returned, without an event. */
+export const SURFACE_DELAY_MS = 300;
+
+/** Pauses when the screen loses focus or the app leaves the foreground. Restores the frame on return. */
 export function usePauseWhileHidden(): void {
   const store = usePlaybackStoreApi();
+  const hasLostFocusRef = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
       const { pause, restorePicture } = store.getState();
-      restorePicture();
+      let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+      function handleVisibility(isVisible: boolean) {
+        if (timeoutId !== undefined) clearTimeout(timeoutId);
+        if (isVisible) timeoutId = setTimeout(restorePicture, SURFACE_DELAY_MS);
+        else pause();
+      }
+
+      if (hasLostFocusRef.current) handleVisibility(true);
       const subscription = AppState.addEventListener('change', appState =>
-        appState === 'active' ? restorePicture() : pause(),
+        handleVisibility(appState === 'active'),
       );
       return () => {
+        hasLostFocusRef.current = true;
         subscription.remove();
-        pause();
+        handleVisibility(false);
       };
     }, [store]),
   );

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getButton } from './support/app';
 import { getProjectCards } from './support/library';
+import { captureViewport, readStamp } from './support/pixels';
 import {
   dragControl,
   expectFrame,
@@ -13,6 +14,7 @@ import {
   waitForFilmstrip,
   waitForStableFrame,
 } from './support/playback';
+import { startRecording } from './support/recording';
 import { expect, test } from './support/test';
 
 const createRange = (first: number, last: number): number[] =>
@@ -186,4 +188,26 @@ test('the readout says when frame numbers are approximate', async ({ page }) => 
   await openStampedClip(page, '30fps.mp4', 'unreadableFrameTable');
 
   await expect(getReadout(page)).toContainText('Frame 0 approx.');
+});
+
+test.describe('in a clean-feed recording', () => {
+  test.beforeEach(async ({ page }) => {
+    await openStampedClip(page, '30fps.mp4');
+    await startRecording(page);
+    await expect(page.getByTestId('jog-ruler')).toBeHidden();
+  });
+
+  test('a drag outside the picture scrubs', async ({ page }) => {
+    await dragControl(page, 'scrub-surface', { fromX: 100, toX: 200, y: 700, speed: 200 });
+
+    // Of 11 ticks, the first only tells a drag from a tap.
+    await expect.poll(() => readFrameIndex(page)).toBeGreaterThanOrEqual(9);
+    await expectFrame(page, await waitForStableFrame(page));
+  });
+
+  test('a tap outside the picture plays', async ({ page }) => {
+    await page.mouse.click(60, 700);
+
+    await expect.poll(async () => readStamp(await captureViewport(page))).toBeGreaterThan(5);
+  });
 });

@@ -6,6 +6,7 @@ import { VideoSurface } from '@/components/playback/VideoSurface';
 import { SEEK_TIMEOUT_MS } from '@/domain/frames/SeekQueue';
 import { DeviceProvider } from '@/hooks/appContexts';
 import { PlaybackStoreProvider } from '@/hooks/playbackContext';
+import { SURFACE_DELAY_MS } from '@/hooks/usePauseWhileHidden';
 import { NativeVideoPlayer } from '@/native/NativeVideoPlayer';
 import { createPlaybackStore } from '@/store/playbackStore';
 import { buildConstantRateTable, buildVariableRateTable } from '@test/fakes/frameTables';
@@ -216,6 +217,7 @@ describe.each(Object.keys(PLATFORMS))('on %s', platformName => {
     await setAppState('background');
     await advanceTime(500);
     await setAppState('active');
+    await advanceTime(SURFACE_DELAY_MS);
     await waitForSeeks();
 
     expectSettledOn(frameIndex);
@@ -227,6 +229,7 @@ test.each([0, 40])('Android restores frame %d after its surface is replaced', as
 
   player.replaceSurface();
   await setAppState('active');
+  await advanceTime(SURFACE_DELAY_MS);
   await waitForSeeks();
 
   expectSettledOn(frameIndex);

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getButton, getSamplePath, openInEditor } from '../e2e/support/app';
+import { getProjectCards } from '../e2e/support/library';
 import { getReadout, goToFrame, waitForFilmstrip } from '../e2e/support/playback';
 import { captureScene } from './captureScene';
 
@@ -9,8 +10,10 @@ async function openClip(page: Page, ...fakes: string[]): Promise<void> {
 }
 
 captureScene('playback-loop', async page => {
-  await openClip(page);
-  await goToFrame(page, 131);
+  await page.goto('/');
+  await getProjectCards(page).filter({ hasText: 'Through ball' }).click();
+  await waitForFilmstrip(page);
+  await goToFrame(page, 110);
   await getButton(page, 'Loop').click();
   await getButton(page, 'Mute').click();
   await getButton(page, 'Playback speed 1×').click();

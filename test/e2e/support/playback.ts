@@ -75,6 +75,8 @@ export interface Drag {
   /** Points from the control's left edge. */
   fromX: number;
   toX: number;
+  /** Points from its top edge. The default is its middle. */
+  y?: number;
   /** Points a second. */
   speed: number;
   /** Otherwise the pointer rests before it lifts. */
@@ -87,7 +89,7 @@ const SAMPLE_INTERVAL_MS = 16;
 export async function dragControl(
   page: Page,
   testId: string,
-  { fromX, toX, speed, isFling = false }: Drag,
+  { fromX, toX, y, speed, isFling = false }: Drag,
 ): Promise<void> {
   const box = (await page.getByTestId(testId).boundingBox())!;
   const session = await page.context().newCDPSession(page);
@@ -100,7 +102,7 @@ export async function dragControl(
     session.send('Input.dispatchMouseEvent', {
       type,
       x: box.x + x,
-      y: box.y + box.height / 2,
+      y: box.y + (y ?? box.height / 2),
       button: 'left',
       buttons: type === 'mouseReleased' ? 0 : 1,
       clickCount: 1,
@@ -155,8 +157,11 @@ export async function stepAndReadStamps(
     const stamps: number[] = [];
     while (stamps.length < count) {
       button.click();
-      await new Promise(resolve => video.addEventListener('seeked', resolve, { once: true }));
-      while (video.seeking || !video.paused) await new Promise(requestAnimationFrame);
+      // The browser player reaches some frames by seeking earlier and playing up to them.
+      do {
+        const eventName = video.paused ? 'seeked' : 'pause';
+        await new Promise(resolve => video.addEventListener(eventName, resolve, { once: true }));
+      } while (video.seeking || !video.paused);
       stamps.push(window.readVideoStamp(video));
     }
     return stamps;
