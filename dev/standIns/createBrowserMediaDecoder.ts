@@ -2,16 +2,7 @@ import type { DecodeOutput, MediaDecoder } from '@/device/MediaDecoder';
 import type { Thumbnails } from '@/device/Thumbnails';
 import { limitSize, type Size } from '@/domain/geometry';
 import type { BrowserFileSystem } from './BrowserFileSystem';
-
-/** Far less than a frame at 240 fps, and enough to absorb the rounding of a timestamp. */
-const SEEK_OFFSET_US = 500;
-
-function waitForEvent(video: HTMLVideoElement, eventName: string): Promise<unknown> {
-  return new Promise((resolve, reject) => {
-    video.addEventListener(eventName, resolve, { once: true });
-    video.onerror = () => reject(new Error(`Video decoding failed: ${video.error?.message}`));
-  });
-}
+import { seekVideoElement } from './seekVideoElement';
 
 async function openVideo<Result>(
   uri: string,
@@ -23,8 +14,10 @@ async function openVideo<Result>(
     src: uri,
   });
   try {
-    await waitForEvent(video, 'loadeddata');
-    return await readVideo(video);
+    return await new Promise<Result>((resolve, reject) => {
+      video.onerror = () => reject(new Error(`Video decoding failed: ${video.error?.message}`));
+      video.onloadeddata = () => readVideo(video).then(resolve, reject);
+    });
   } finally {
     video.removeAttribute('src');
     video.load();
@@ -58,8 +51,10 @@ export function createBrowserMediaDecoder(
     output: DecodeOutput,
   ): Promise<Size> {
     return openVideo(fileSystem.getUri(videoPath), async video => {
-      video.currentTime = (frameTimeUs + SEEK_OFFSET_US) / 1e6;
-      await waitForEvent(video, 'seeked');
+      // Outside the document, an element presents every frame only while a callback is pending.
+      const requestNextFrame = () => video.requestVideoFrameCallback(requestNextFrame);
+      requestNextFrame();
+      await seekVideoElement(video, frameTimeUs);
       return writeImage(video, { width: video.videoWidth, height: video.videoHeight }, output);
     });
   }

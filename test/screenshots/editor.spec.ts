@@ -1,9 +1,13 @@
 import type { Page } from '@playwright/test';
-import { getButton, getViewport, openApp } from '../e2e/support/app';
+import { readFile } from 'node:fs/promises';
+import { getButton, getFixturePath, getViewport, openApp, pickFile } from '../e2e/support/app';
+import { getProjectCards } from '../e2e/support/library';
+import { waitForFilmstrip, waitForPicture } from '../e2e/support/playback';
+import { openLiveCamera } from '../e2e/support/recording';
 import { captureScene } from './captureScene';
 
-/** The filmstrip's thumbnails load one at a time, and nothing on the page marks the last. */
-const FILMSTRIP_LOAD_MS = 2500;
+const LONG_TITLE =
+  'Driver swing from down the line, second attempt after changing the grip position';
 
 async function openSample(page: Page, title: string): Promise<void> {
   await page.goto('/');
@@ -16,13 +20,29 @@ async function openSample(page: Page, title: string): Promise<void> {
 
 captureScene('editor-video', async page => {
   await openSample(page, 'Through ball');
-  await page.waitForTimeout(FILMSTRIP_LOAD_MS);
+  await waitForFilmstrip(page);
 });
 
 captureScene('editor-image', page => openSample(page, 'Turn 4 racing line'));
 
-captureScene('editor-live', async page => {
+captureScene('editor-live', page => openLiveCamera(page));
+
+captureScene('editor-portrait-clip', async page => {
+  const buffer = await readFile(getFixturePath('portrait.mp4'));
   await openApp(page);
-  await getButton(page, 'Start Live Camera').click();
-  await getViewport(page).locator('video').waitFor();
+  await pickFile(page, 'Video', { name: `${LONG_TITLE}.mp4`, mimeType: 'video/mp4', buffer });
+  await waitForFilmstrip(page);
+});
+
+captureScene('editor-missing-media', async page => {
+  await openApp(page, 'missingMedia');
+  await getProjectCards(page).click();
+  await page.getByText('The media file is missing').waitFor();
+});
+
+captureScene('editor-player-error', async page => {
+  await openSample(page, 'Through ball');
+  await waitForPicture(page);
+  await getViewport(page).locator('video').dispatchEvent('error');
+  await getButton(page, 'Try again').waitFor();
 });

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 import path from 'node:path';
 
 export const WINDOW_SIZES = {
@@ -31,12 +31,12 @@ export async function openApp(page: Page, ...fakes: string[]): Promise<void> {
 export async function pickFile(
   page: Page,
   kind: 'Video' | 'Image',
-  filePath: string,
+  file: Parameters<FileChooser['setFiles']>[0],
 ): Promise<void> {
   await getButton(page, `Import ${kind}`).click();
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Files').click();
-  await (await fileChooser).setFiles(filePath);
+  await (await fileChooser).setFiles(file);
 }
 
 /** Opens the app, imports the video or image, and waits for the Editor. */
