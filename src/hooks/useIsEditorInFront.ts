@@ -1,12 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
+import { isActivePhase } from '@/domain/recording/recordingState';
+import { useRecordingStore } from './recordingContext';
 import { useIsAppActive } from './useIsAppActive';
-import { useRecordingUi } from './useRecordingUi';
 
 /** Whether the Editor may keep the camera and the microphone open. */
 export function useIsEditorInFront(): boolean {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const isRecordingActive = useRecordingUi().isActive;
-  // iOS makes the app inactive behind Control Centre, while the recording continues.
-  return isFocused && (isAppActive || isRecordingActive);
+  // The consent prompt and iOS's Control Centre make the app inactive without ending a recording,
+  // and a Bluetooth microphone takes seconds to reopen.
+  const isRecordingInProgress = useRecordingStore(
+    ({ recordingState: { phase } }) => phase === 'preparing' || isActivePhase(phase),
+  );
+  return isFocused && (isAppActive || isRecordingInProgress);
 }

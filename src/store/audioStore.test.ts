@@ -75,7 +75,7 @@ test('a Bluetooth disconnect falls back to the built-in input, with one message'
   audioInputs.setInputs([BUILT_IN_INPUT]);
 
   expect(store.getState().routedInput).toEqual(BUILT_IN_INPUT);
-  expect(messages).toEqual(['Bluetooth disconnected. Now using the built-in mic.']);
+  expect(messages).toEqual(['Bluetooth disconnected. Now using the built-in microphone.']);
 });
 
 test('a disconnect is still reported when no input is routed in between', async () => {
@@ -83,12 +83,12 @@ test('a disconnect is still reported when no input is routed in between', async 
   audioInputs.setInputs([]);
   audioInputs.setInputs([BUILT_IN_INPUT]);
 
-  expect(messages).toEqual(['Bluetooth disconnected. Now using the built-in mic.']);
+  expect(messages).toEqual(['Bluetooth disconnected. Now using the built-in microphone.']);
 });
 
 test('a headset that takes over is not reported as a disconnect', async () => {
   const { audioInputs, messages } = await observeInputs([BUILT_IN_INPUT]);
   audioInputs.setInputs([BUILT_IN_INPUT, BLUETOOTH_INPUT]);
 
-  expect(messages).toEqual(['Now using the Bluetooth mic.']);
+  expect(messages).toEqual(['Now using the Bluetooth microphone.']);
 });

@@ -103,7 +103,7 @@ test('the countdown overlaps the viewport, and Cancel ends it without a recordin
   expect(await findOverlaps(page)).toEqual([]);
 });
 
-/** The events are sent without waiting, so that load does not stretch the pause between taps. */
+/** The page's clock stands still meanwhile, so that load does not stretch the taps or the pause. */
 async function doubleTap(page: Page, fingerCounts: [number, number]): Promise<void> {
   const box = (await getViewport(page).boundingBox())!;
   const session = await page.context().newCDPSession(page);
@@ -112,6 +112,12 @@ async function doubleTap(page: Page, fingerCounts: [number, number]): Promise<vo
     x: box.x + fraction * box.width,
     y: box.y + 0.6 * box.height,
   }));
+  const resumeClock = await page.evaluateHandle(() => {
+    const { now } = Date;
+    const fixedTimeMs = now();
+    Date.now = () => fixedTimeMs;
+    return () => (Date.now = now);
+  });
   await Promise.all(
     fingerCounts.flatMap(count => [
       ...fingers.slice(0, count).map((_, index) =>
@@ -123,6 +129,7 @@ async function doubleTap(page: Page, fingerCounts: [number, number]): Promise<vo
       session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
     ]),
   );
+  await resumeClock.evaluate(resume => new Promise(requestAnimationFrame).then(resume));
 }
 
 test.describe('on a touch screen', () => {

@@ -64,6 +64,7 @@ captureScene('recording-failed', async page => {
 });
 
 captureRecordDialog('recording-storage-low', 'recordingStorageLow');
+captureRecordDialog('recording-storage-full', 'recordingStorageFull');
 captureRecordDialog('recording-microphone-denied', 'microphoneDenied');
 
 captureScene('microphone-sheet', async page => {
@@ -82,5 +83,7 @@ captureScene('pip', async page => {
 });
 
 captureScene('pip-denied', page => openClipWithPip(page, 'cameraDenied'));
+
+captureScene('live-unavailable', page => openLiveCamera(page, 'cameraInUse'));
 
 captureScene('live-denied', page => openLiveCamera(page, 'cameraDenied'));

@@ -4,7 +4,7 @@ import type { CameraProblem } from '@/hooks/cameraContext';
 export const CAMERA_PROBLEM_TEXT: Record<CameraProblem, { title: string; message: string }> = {
   denied: {
     title: 'Camera access is off',
-    message: 'Turn it on in Settings to draw over a live picture. It stays on this device.',
+    message: 'Turn it on in Settings to draw over a live picture.',
   },
   noCamera: {
     title: 'No camera found',

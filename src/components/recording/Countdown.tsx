@@ -30,7 +30,7 @@ export function Countdown({ count }: { count: number }) {
       <Button
         label="Cancel"
         onPress={requestStop}
-        style={{ backgroundColor: colors.placeholder }}
+        style={[styles.cancel, { backgroundColor: colors.placeholder }]}
       />
       <View style={styles.hints}>
         {hasRotationHint && (
@@ -53,5 +53,6 @@ export function Countdown({ count }: { count: number }) {
 
 const styles = StyleSheet.create({
   countdown: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  cancel: { minWidth: 136 },
   hints: { gap: spacing.sm },
 });

@@ -31,7 +31,7 @@ export function describeInputChange(
   inputs: AudioInput[],
 ): string {
   const label = AUDIO_INPUT_LABELS[routedInput.kind];
-  const change = `Now using the ${routedInput.kind === 'bluetooth' ? label : label.toLowerCase()} mic.`;
+  const change = `Now using the ${routedInput.kind === 'bluetooth' ? label : label.toLowerCase()} microphone.`;
   if (inputs.some(input => input.id === previousInput.id)) return change;
   return `${previousInput.kind === 'bluetooth' ? 'Bluetooth' : 'Microphone'} disconnected. ${change}`;
 }
