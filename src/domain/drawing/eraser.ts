@@ -1,6 +1,6 @@
 import type { Point, Size } from '@/domain/geometry';
 import { getDistanceBetweenSegments } from './segments';
-import { convertToMediaPixels, getRadiusPx, type Stroke } from './stroke';
+import { convertToMediaPixels, getRadiusPx, MAX_TILT, type Stroke } from './stroke';
 
 /** The area that the eraser covers between two samples, in media pixels. */
 export interface EraserSweep {
@@ -16,15 +16,24 @@ interface Bounds {
   bottom: number;
 }
 
-function getBounds(points: Point[], margin: number): Bounds {
-  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const { x, y } of points) {
-    bounds.left = Math.min(bounds.left, x - margin);
-    bounds.top = Math.min(bounds.top, y - margin);
-    bounds.right = Math.max(bounds.right, x + margin);
-    bounds.bottom = Math.max(bounds.bottom, y + margin);
+const WIDEST_POINT = { x: 0, y: 0, pressure: 1, tilt: MAX_TILT, t: 0 };
+
+/** Scales the bounds of `points` by `scale`, and then grows them by `margin`. */
+function getBounds(points: readonly Point[], scale: Size, margin: number): Bounds {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let index = 0; index < points.length; index += 1) {
+    const { x, y } = points[index];
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
   }
-  return bounds;
+  return {
+    left: left * scale.width - margin,
+    top: top * scale.height - margin,
+    right: right * scale.width + margin,
+    bottom: bottom * scale.height + margin,
+  };
 }
 
 function areOverlapping(first: Bounds, second: Bounds): boolean {
@@ -36,33 +45,42 @@ function areOverlapping(first: Bounds, second: Bounds): boolean {
   );
 }
 
+function isTouching(stroke: Stroke, sweep: EraserSweep, mediaSize: Size): boolean {
+  return stroke.points.some((point, index) => {
+    const previous = stroke.points[Math.max(0, index - 1)];
+    const distance = getDistanceBetweenSegments(
+      convertToMediaPixels(previous, mediaSize),
+      convertToMediaPixels(point, mediaSize),
+      sweep.start,
+      sweep.end,
+    );
+    const strokeRadius = Math.max(
+      getRadiusPx(stroke, previous, mediaSize),
+      getRadiusPx(stroke, point, mediaSize),
+    );
+    return distance <= sweep.radius + strokeRadius;
+  });
+}
+
 /** Returns a function that finds the strokes whose ink a sweep touches. */
 export function createHitTester(mediaSize: Size) {
-  const shapes = new WeakMap<Stroke, { centers: Point[]; radii: number[]; bounds: Bounds }>();
+  const boundsByStroke = new WeakMap<Stroke, Bounds>();
 
-  function getShape(stroke: Stroke) {
-    let shape = shapes.get(stroke);
-    if (!shape) {
-      const centers = stroke.points.map(point => convertToMediaPixels(point, mediaSize));
-      const radii = stroke.points.map(point => getRadiusPx(stroke, point, mediaSize));
-      const maxRadius = radii.reduce((maximum, radius) => Math.max(maximum, radius));
-      shape = { centers, radii, bounds: getBounds(centers, maxRadius) };
-      shapes.set(stroke, shape);
+  function getStrokeBounds(stroke: Stroke): Bounds {
+    let bounds = boundsByStroke.get(stroke);
+    if (!bounds) {
+      bounds = getBounds(stroke.points, mediaSize, getRadiusPx(stroke, WIDEST_POINT, mediaSize));
+      boundsByStroke.set(stroke, bounds);
     }
-    return shape;
+    return bounds;
   }
 
   return function findTouchedStrokes(strokes: readonly Stroke[], sweep: EraserSweep): Stroke[] {
-    const sweepBounds = getBounds([sweep.start, sweep.end], sweep.radius);
-    return strokes.filter(stroke => {
-      const { centers, radii, bounds } = getShape(stroke);
-      if (!areOverlapping(bounds, sweepBounds)) return false;
-      return centers.some((center, index) => {
-        const previousIndex = Math.max(0, index - 1);
-        const previous = centers[previousIndex];
-        const reach = sweep.radius + Math.max(radii[previousIndex], radii[index]);
-        return getDistanceBetweenSegments(previous, center, sweep.start, sweep.end) <= reach;
-      });
-    });
+    const sweepBounds = getBounds([sweep.start, sweep.end], { width: 1, height: 1 }, sweep.radius);
+    return strokes.filter(
+      stroke =>
+        areOverlapping(getStrokeBounds(stroke), sweepBounds) &&
+        isTouching(stroke, sweep, mediaSize),
+    );
   };
 }

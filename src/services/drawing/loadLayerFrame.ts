@@ -1,4 +1,5 @@
 import type { Device } from '@/device/Device';
+import { getVideoCacheDirectory } from '@/services/filmstripThumbnails';
 
 /** Enough for a row of the layer list on a 3x screen. */
 export const LAYER_THUMBNAIL_EDGE_PX = 240;
@@ -19,7 +20,7 @@ export async function loadLayerFrame(
   { fileSystem, mediaDecoder }: Device,
   { videoPath, frameTimeUs, signal, waitForDecoder }: LayerFrameRequest,
 ): Promise<string | null> {
-  const outputPath = `${fileSystem.cacheDirectory}/filmstrip/${videoPath.split('/').pop()}/frame-${frameTimeUs}.jpg`;
+  const outputPath = `${getVideoCacheDirectory(fileSystem, videoPath)}/frame-${frameTimeUs}.jpg`;
   if (await fileSystem.exists(outputPath)) return outputPath;
   await waitForDecoder();
 
