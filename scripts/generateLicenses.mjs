@@ -29,7 +29,10 @@ const readJson = filePath => JSON.parse(readText(filePath));
 
 /** Joins hard-wrapped lines, which would wrap a second time on a phone. */
 function reflowText(text) {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^[-=]{4,}\s*$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map(paragraph => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 

@@ -5,7 +5,7 @@ import type { Scenario } from './scenario';
 import { seedLibrary, type LibrarySeed } from './seedLibrary';
 
 const LONG_TITLE =
-  'Under-15s semi-final, second half: pressing triggers after a switch from the left';
+  'Under-15s semi-final, second half: pressing triggers after each switch to a wing';
 const DRILL_NAMES = ['Through ball', 'High press', 'Corner routine', 'Counter-attack', 'Back four'];
 
 /** The file system is a class instance, so a spread would drop its methods. */
@@ -38,12 +38,12 @@ export const scenarios: Record<string, Scenario> = {
   projects1000: createSeedScenario(createLargeSeed(1000)),
   damagedLibrary: createSeedScenario({
     projects: [
-      { title: LONG_TITLE.slice(0, 80) },
+      { title: LONG_TITLE },
       { title: 'Lost thumbnail', thumbnailPath: 'thumbnails/lost.jpg' },
       { title: 'Whiteboard', mode: 'live', mediaPath: null, thumbnailPath: null, durationMs: null },
     ],
     recordings: [
-      { title: LONG_TITLE.slice(0, 80) },
+      { title: LONG_TITLE },
       { title: 'Failed take', ...lostFile, status: 'failed' },
       { title: 'Missing take', ...lostFile },
     ],

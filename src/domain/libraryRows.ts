@@ -18,20 +18,26 @@ export type LibraryRow = { key: string } & (
   | { type: 'recordings'; recordings: Recording[] }
 );
 
-const MIN_PHONE_CARD_WIDTH = 144;
-const MIN_CARD_WIDTH = 190;
+/** Cards may shrink to this to keep two columns on a small phone. */
+const MIN_NARROW_CARD_WIDTH = 144;
+const MIN_PHONE_CARD_WIDTH = 190;
+const MIN_TABLET_CARD_WIDTH = 240;
 const MIN_RECORDING_ROW_WIDTH = 340;
 const MAX_FONT_SCALE = 2;
 
 /** Larger text widens the cards, so that their titles stay readable. */
-export function getLibraryColumns(contentWidth: number, fontScale: number): LibraryColumns {
+export function getLibraryColumns(
+  contentWidth: number,
+  fontScale: number,
+  isTablet: boolean,
+): LibraryColumns {
   const widthScale = (1 + Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)) / 2;
   const countColumns = (minWidth: number) =>
     Math.max(1, Math.floor(contentWidth / (minWidth * widthScale)));
   return {
     projectColumnCount: Math.max(
-      Math.min(2, countColumns(MIN_PHONE_CARD_WIDTH)),
-      countColumns(MIN_CARD_WIDTH),
+      Math.min(2, countColumns(MIN_NARROW_CARD_WIDTH)),
+      countColumns(isTablet ? MIN_TABLET_CARD_WIDTH : MIN_PHONE_CARD_WIDTH),
     ),
     recordingColumnCount: countColumns(MIN_RECORDING_ROW_WIDTH),
   };

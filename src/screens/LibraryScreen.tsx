@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import { ImportSheet } from '@/components/import/ImportSheet';
 import { LibraryContent } from '@/components/library/LibraryContent';
 import { LibraryHeader } from '@/components/library/LibraryHeader';
@@ -34,6 +34,13 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const [recordingOptions, showRecordingOptions] = useItemOptions<Recording>();
 
   useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
+  // Dates such as "just now" go stale while the app is in the background.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active' && navigation.isFocused()) reload();
+    });
+    return () => subscription.remove();
+  }, [navigation, reload]);
 
   /** Other screens write files, so they wait for the sweep. A second tap finds the focus gone. */
   async function leaveLibrary(openScreen: () => void) {

@@ -104,7 +104,7 @@ captureState('recording-export-denied', 'Photo access is off', async page => {
   await openRecordingDetail(page, 'exportDenied');
   await getButton(page, 'Save to Photos').click();
 });
-captureState('export', 'Take 1', async page => {
+captureState('export', 'with its drawings', async page => {
   await openApp(page, 'oneRecording');
   await getProjectCards(page).click();
   await getButton(page, 'Export').click();

@@ -34,7 +34,7 @@ export function CopyProgress({ label, percent, onCancel }: CopyProgressProps) {
         <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.mainAction }]} />
       </View>
       <AppText variant="caption" color="secondaryText">
-        Keep Chalkover open until this finishes. The original stays where it is.
+        Keep Chalkover open until this finishes.
       </AppText>
       <Button label="Cancel" onPress={onCancel} />
     </>

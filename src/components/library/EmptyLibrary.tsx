@@ -32,7 +32,7 @@ export function EmptyLibrary({ onSelectMode }: { onSelectMode(mode: ProjectMode)
         <AppText
           role="heading"
           variant="heading"
-          style={[styles.text, !isSideBySide && styles.title]}
+          style={[styles.text, isSideBySide ? styles.compactTitle : styles.title]}
         >
           No projects yet
         </AppText>
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   introduction: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   growing: { flexGrow: 1 },
   title: { marginTop: spacing.xl },
+  compactTitle: { marginTop: spacing.sm },
   text: { textAlign: 'center' },
   buttons: { width: '100%', maxWidth: 380 },
 });

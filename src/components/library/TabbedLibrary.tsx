@@ -69,9 +69,11 @@ export function TabbedLibrary({ projects, recordings, ...handlers }: TabbedLibra
           {...handlers}
         />
       ) : (
-        <StatusMessage
-          {...(query ? { ...NO_MATCHES, title: `No matching ${section}` } : NO_RECORDINGS)}
-        />
+        <View style={styles.message}>
+          <StatusMessage
+            {...(query ? { ...NO_MATCHES, title: `No matching ${section}` } : NO_RECORDINGS)}
+          />
+        </View>
       )}
     </>
   );
@@ -85,5 +87,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingBottom: spacing.xs,
   },
+  // Stays in the upper part of the screen, which the keyboard does not cover.
+  message: { flex: 1, maxHeight: 280 },
   tabs: { flex: 1, flexDirection: 'row', paddingVertical: 6 },
 });

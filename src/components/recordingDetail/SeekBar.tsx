@@ -54,6 +54,7 @@ export function SeekBar() {
         aria-label="Position"
         aria-valuetext={`${position} of ${duration}`}
         tapToSeek
+        thumbSize={14}
         step={1}
         maximumValue={lastFrameIndex}
         value={frameIndex}

@@ -39,21 +39,19 @@ export function Row({
   const content = (
     <>
       {icon && <Icon name={icon} size={20} color={isDestructive ? 'error' : 'secondaryText'} />}
-      <View style={styles.text}>
-        <AppText variant="row" color={isDestructive ? 'error' : 'text'}>
-          {title}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="secondaryText">
-            {description}
+      <View style={styles.labels}>
+        <View style={styles.text}>
+          <AppText variant="row" color={isDestructive ? 'error' : 'text'}>
+            {title}
           </AppText>
-        )}
+          {description !== undefined && (
+            <AppText variant="caption" color="secondaryText">
+              {description}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && <AppText color="secondaryText">{value}</AppText>}
       </View>
-      {value !== undefined && (
-        <AppText color="secondaryText" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
       {isBusy && <ActivityIndicator color={colors.secondaryText} />}
       {hasChevron && !isBusy && <Icon name="chevron-right" size={18} color="secondaryText" />}
@@ -85,6 +83,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // With large text the value moves below the title, instead of breaking its words.
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

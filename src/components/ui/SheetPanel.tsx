@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.sm },
   body: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
   listBody: { flexGrow: 1, flexShrink: 1 },
 });
