@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { ImportSheet } from '@/components/import/ImportSheet';
 import { LibraryContent } from '@/components/library/LibraryContent';
@@ -33,14 +33,16 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const [projectOptions, showProjectOptions] = useItemOptions<Project>();
   const [recordingOptions, showRecordingOptions] = useItemOptions<Recording>();
 
-  useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
-  // Dates such as "just now" go stale while the app is in the background.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active' && navigation.isFocused()) reload();
-    });
-    return () => subscription.remove();
-  }, [navigation, reload]);
+  useFocusEffect(
+    useCallback(() => {
+      reload();
+      // Dates such as "just now" go stale while the app is in the background.
+      const subscription = AppState.addEventListener('change', appState => {
+        if (appState === 'active') reload();
+      });
+      return () => subscription.remove();
+    }, [reload]),
+  );
 
   /** Other screens write files, so they wait for the sweep. A second tap finds the focus gone. */
   async function leaveLibrary(openScreen: () => void) {

@@ -11,7 +11,8 @@ interface LibraryContent {
   projects: Project[];
   /** Ready or failed. One that is still being written is left out. */
   recordings: Recording[];
-  hasReadError: boolean;
+  /** `loading` until the first `reload`. */
+  status: 'loading' | 'ready' | 'failed';
 }
 
 export interface LibraryState extends LibraryContent {
@@ -30,10 +31,10 @@ function readContent({ database }: ServiceContext): LibraryContent {
     return {
       projects: listProjects(database),
       recordings: listFinishedRecordings(database),
-      hasReadError: false,
+      status: 'ready',
     };
   } catch {
-    return { projects: [], recordings: [], hasReadError: true };
+    return { projects: [], recordings: [], status: 'failed' };
   }
 }
 
@@ -41,7 +42,9 @@ export function createLibraryStore(context: ServiceContext): StoreApi<LibrarySta
   let sweep: Promise<unknown> | undefined;
 
   return createStore<LibraryState>((set, get) => ({
-    ...readContent(context),
+    projects: [],
+    recordings: [],
+    status: 'loading',
     recoveryReport: null,
     reload: () => set(readContent(context)),
     waitForSweep: () => (sweep ??= Promise.allSettled([sweepOrphanFiles(context)])),

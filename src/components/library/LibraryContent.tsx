@@ -6,6 +6,7 @@ import { spacing } from '@/theme/tokens';
 import { DatabaseErrorMessage } from './DatabaseErrorMessage';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryList, type LibraryItemHandlers } from './LibraryList';
+import { LibrarySkeleton } from './LibrarySkeleton';
 import { NewProjectButton } from './NewProjectButton';
 import { ProjectModeButtons } from './ProjectModeButtons';
 import { TabbedLibrary } from './TabbedLibrary';
@@ -19,9 +20,10 @@ interface LibraryContentProps extends LibraryItemHandlers {
 }
 
 export function LibraryContent({ onSelectMode, ...handlers }: LibraryContentProps) {
-  const { projects, recordings, hasReadError, reload } = useLibraryStore(state => state);
+  const { projects, recordings, status, reload } = useLibraryStore(state => state);
 
-  if (hasReadError) return <DatabaseErrorMessage onRetry={reload} />;
+  if (status === 'loading') return <LibrarySkeleton />;
+  if (status === 'failed') return <DatabaseErrorMessage onRetry={reload} />;
   if (projects.length + recordings.length === 0)
     return <EmptyLibrary onSelectMode={onSelectMode} />;
 
