@@ -11,7 +11,7 @@ export function useDrawingToasts(store: DrawingStore): void {
   useEffect(() => {
     function reportChange(status: StorageStatus, previous: StorageStatus): void {
       if (status.unreadableLayerCount > previous.unreadableLayerCount) {
-        showToast("A layer couldn't be read and is hidden. The others are fine.", 'error');
+        showToast("A layer couldn't be read and is hidden. It hasn't been deleted.", 'error');
       } else if (status.hasUnsavedChanges && !previous.hasUnsavedChanges) {
         showToast("Your drawing isn't saved yet. It will be once you free some space.", 'error');
       } else if (previous.hasUnsavedChanges && !status.hasUnsavedChanges) {

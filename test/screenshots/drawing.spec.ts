@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { getButton, getSamplePath, openInEditor } from '../e2e/support/app';
-import { createLinePath, Pointers, type Position } from '../e2e/support/drawing';
+import { createLinePath, Pointers, reopenProject, type Position } from '../e2e/support/drawing';
 import { goToFrame, waitForPicture } from '../e2e/support/playback';
+import { startRecording } from '../e2e/support/recording';
 import { captureScene } from './captureScene';
 
 const CUSTOM_COLORS = ['#7B61FF', '#00B5A5', '#A3E635'];
@@ -30,7 +31,7 @@ async function openToolSheet(page: Page, customColors: string[]): Promise<void> 
 }
 
 async function openLayers(page: Page): Promise<void> {
-  const isPanelOpen = await page.getByRole('heading', { name: 'Layers' }).isVisible();
+  const isPanelOpen = await page.getByRole('heading', { name: 'Layers', exact: true }).isVisible();
   if (!isPanelOpen) await getButton(page, 'Layers').click();
 }
 
@@ -87,4 +88,19 @@ captureScene('drawing-layer-refusal', async page => {
   await drawLayers(page);
   await getButton(page, 'Options for layer at 00:03.266').click();
   await page.getByRole('button', { name: 'End at this frame' }).click();
+});
+
+captureScene('drawing-inline-options', async page => {
+  await openClip(page);
+  await startRecording(page);
+  await getButton(page, 'Show controls').click();
+  await getButton(page, 'Colour and width').click();
+});
+
+captureScene('drawing-layer-unreadable', async page => {
+  await drawLayers(page);
+  await reopenProject(page, 'damagedLayer');
+  await waitForPicture(page);
+  await openLayers(page);
+  await page.getByText("1 layer couldn't be read").waitFor();
 });
