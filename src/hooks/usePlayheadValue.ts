@@ -13,7 +13,6 @@ import { useLatestCallback } from './useLatestCallback';
 
 /** Covers the jitter between two progress reports. */
 const LOOKAHEAD_MS = 100;
-const STEP_DURATION_MS = 70;
 
 /** Returns a frame that playback reaches soon, and how soon. */
 function predictFrame({ frameTable, frameIndex, rate, loopRange }: PlaybackState) {
@@ -49,8 +48,6 @@ export function usePlayheadValue(getValue: (frameIndex: number) => number): Shar
           reduceMotion: ReduceMotion.Never,
         }),
       );
-    } else if (Math.abs(frameChange) <= 1) {
-      value.set(withTiming(getValue(state.frameIndex), { duration: STEP_DURATION_MS }));
     } else {
       value.set(getValue(state.frameIndex));
     }
