@@ -14,7 +14,9 @@ export function DatabaseGate({ children }: { children: ReactNode }) {
   const device = useDevice();
   const [state, setState] = useState<DatabaseState>('opening');
 
-  useEffect(() => device.systemUi.hideLaunchScreen(), [device]);
+  useEffect(() => {
+    device.systemUi.hideLaunchScreen();
+  }, [device]);
   useEffect(() => {
     if (state === 'opening') openServiceContext(device).then(setState, () => setState('failed'));
   }, [device, state]);

@@ -1,4 +1,4 @@
-import { open, type SQLiteValue } from 'react-native-nitro-sqlite';
+import { open, type NitroSQLiteConnection, type SQLiteValue } from 'react-native-nitro-sqlite';
 import type { Database, SqlValue } from '@/device/Database';
 
 /** nitro-sqlite exchanges blobs as ArrayBuffer. `slice` drops the bytes outside a view. */
@@ -14,13 +14,23 @@ function convertRow(row: Record<string, unknown>): unknown {
   return row;
 }
 
+/**
+ * Android mounts the app again in the same runtime when it recreates the activity, and
+ * nitro-sqlite throws for a database that is already open.
+ */
+let openConnection: NitroSQLiteConnection | null = null;
+
 export async function openNativeDatabase(): Promise<Database> {
-  const connection = open({ name: 'chalkover.sqlite' });
+  openConnection ??= open({ name: 'chalkover.sqlite' });
+  const connection = openConnection;
   return {
     execute<Row>(sql: string, parameters: SqlValue[] = []) {
       const result = connection.execute(sql, parameters.map(convertParameter));
       return result.rows._array.map(convertRow) as Row[];
     },
-    close: () => connection.close(),
+    close() {
+      connection.close();
+      openConnection = null;
+    },
   };
 }
