@@ -1,13 +1,16 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useDevice } from './appContexts';
 import { useLatestCallback } from './useLatestCallback';
 
-/** While enabled, Android's Back calls `onBack` instead of leaving the screen. */
+/** While enabled and the screen has focus, Android's Back calls `onBack` instead of leaving it. */
 export function useBackListener(isEnabled: boolean, onBack: () => void): void {
   const { systemUi } = useDevice();
   const handleBack = useLatestCallback(onBack);
-  useEffect(
-    () => (isEnabled ? systemUi.addBackListener(handleBack) : undefined),
-    [systemUi, isEnabled, handleBack],
+  useFocusEffect(
+    useCallback(
+      () => (isEnabled ? systemUi.addBackListener(handleBack) : undefined),
+      [systemUi, isEnabled, handleBack],
+    ),
   );
 }

@@ -17,7 +17,8 @@ export function AppNavigator() {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* From iOS 26, a swipe anywhere goes back by default, which would steal a slider's drag. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Library" component={LibraryScreen} />
         {/* The swipe-back gesture would steal a stroke that starts near the edge. */}
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />

@@ -42,7 +42,7 @@ export function NarrowControls() {
               <LoopButton />
               <MuteButton />
             </View>
-            <View style={styles.filmstrip}>
+            <View style={controlStyles.scrubberGutter}>
               <EditorFilmstrip height={FILMSTRIP_HEIGHT.compact} />
             </View>
             <JogRuler />
@@ -69,6 +69,5 @@ export function NarrowControls() {
 const styles = StyleSheet.create({
   bottom: { justifyContent: 'space-between' },
   readoutRow: { height: READOUT_HEIGHT, paddingLeft: spacing.gutter, paddingRight: spacing.xs },
-  filmstrip: { paddingHorizontal: spacing.gutter },
   toolbarRow: { height: ROW_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.xs },
 });

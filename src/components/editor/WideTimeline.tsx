@@ -20,7 +20,7 @@ export function WideTimeline() {
   const { layout, isRecording } = useEditor();
   return (
     <>
-      <View style={styles.scrubbers}>
+      <View style={[styles.scrubbers, controlStyles.scrubberGutter]}>
         <EditorFilmstrip height={FILMSTRIP_HEIGHT.regular} />
         <JogRuler />
       </View>
@@ -47,6 +47,6 @@ export function WideTimeline() {
 }
 
 const styles = StyleSheet.create({
-  scrubbers: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.gutter },
+  scrubbers: { flex: 1, justifyContent: 'flex-end' },
   readout: { marginRight: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { ROW_HEIGHT } from '@/domain/editorLayout';
 import { spacing } from '@/theme/tokens';
 
@@ -19,6 +19,8 @@ export const controlStyles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.md,
   },
+  /** Android's Back gesture takes a drag that starts within about 30 dp of either side. */
+  scrubberGutter: { paddingHorizontal: Platform.OS === 'android' ? spacing.xxl : spacing.gutter },
   centered: { alignItems: 'center', justifyContent: 'center' },
   fill: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -37,7 +36,7 @@ export function TabbedLibrary({ projects, recordings, ...handlers }: TabbedLibra
     }),
     [projects, recordings, query],
   );
-  useBackListener(useIsFocused() && isSearching, () => setQuery(null));
+  useBackListener(isSearching, () => setQuery(null));
 
   const getTabProps = (tabSection: typeof section) => ({
     count: matches[tabSection].length,
