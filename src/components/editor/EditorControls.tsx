@@ -17,11 +17,13 @@ export function EditorControls({ isHidden, isLayerPanelOpen }: EditorControlsPro
   const { arrangement } = useEditor().layout;
   const { isMounted, progress } = usePresence(!isHidden);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  // With `display: 'none'`, iOS destroys the native views, and a Skia canvas returns blank.
+  if (!isMounted) return null;
 
   return (
     <Animated.View
       aria-hidden={isHidden}
-      style={[StyleSheet.absoluteFill, styles.controls, !isMounted && styles.hidden, fadeStyle]}
+      style={[StyleSheet.absoluteFill, isHidden ? styles.fading : styles.controls, fadeStyle]}
     >
       {arrangement === 'narrow' && <NarrowControls />}
       {arrangement === 'wide' && <WideControls />}
@@ -33,5 +35,5 @@ export function EditorControls({ isHidden, isLayerPanelOpen }: EditorControlsPro
 
 const styles = StyleSheet.create({
   controls: { pointerEvents: 'box-none' },
-  hidden: { display: 'none' },
+  fading: { pointerEvents: 'none' },
 });

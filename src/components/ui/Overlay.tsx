@@ -22,8 +22,13 @@ export function Overlay({ isOpen, progress, onBack, onScrimPress, children }: Ov
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   useBackListener(isOpen, onBack);
 
+  // Not collapsable, or closing would move every native child to a new parent mid-animation.
   const node = (
-    <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+    <View
+      collapsable={false}
+      aria-hidden={!isOpen}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
       >
