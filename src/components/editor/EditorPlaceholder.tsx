@@ -31,7 +31,8 @@ export function EditorPlaceholder({ status, onBack }: EditorPlaceholderProps) {
         <ScreenHeader title="" onBack={onBack} />
         {status === 'loading' ? (
           <ActivityIndicator
-            aria-label="Opening project"
+            accessible
+            accessibilityLabel="Opening project"
             color={colors.secondaryText}
             style={controlStyles.fill}
           />

@@ -25,7 +25,7 @@ export function Countdown({ count }: { count: number }) {
   }, []);
 
   return (
-    <SafeAreaView aria-modal style={[styles.countdown, { backgroundColor: colors.mediaBadge }]}>
+    <SafeAreaView style={[styles.countdown, { backgroundColor: colors.mediaBadge }]}>
       <CountdownDial count={count} />
       <Button
         label="Cancel"

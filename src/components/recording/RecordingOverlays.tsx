@@ -15,7 +15,7 @@ export function RecordingOverlays() {
   return (
     <>
       {isTouchBlocked && (
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} aria-modal style={StyleSheet.absoluteFill}>
           {state.phase === 'countdown' && state.count > 0 && <Countdown count={state.count} />}
           {state.phase === 'finalizing' && <SavingIndicator />}
         </View>

@@ -6,7 +6,7 @@ import { radius, spacing } from '@/theme/tokens';
 export function SavingIndicator() {
   const colors = useColors();
   return (
-    <View aria-modal style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+    <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
       <View accessible role="alert" style={[styles.card, { backgroundColor: colors.raised }]}>
         <ActivityIndicator color={colors.text} />
         <AppText variant="row">Saving your recording…</AppText>

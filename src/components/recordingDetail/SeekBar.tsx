@@ -9,6 +9,9 @@ import { usePlaybackStore } from '@/hooks/playbackContext';
 import { useColors } from '@/hooks/useColors';
 import { sizes, spacing } from '@/theme/tokens';
 
+/** The slider builds an array of its steps in each render, which is each frame of playback. */
+const MAX_STEP_COUNT = 1000;
+
 export function SeekBar() {
   const colors = useColors();
   const { frameTable, frameIndex, isPlaying, play, togglePlayback, seekToFrame } = usePlaybackStore(
@@ -51,11 +54,11 @@ export function SeekBar() {
         {position}
       </AppText>
       <Slider
-        aria-label="Position"
-        aria-valuetext={`${position} of ${duration}`}
+        accessibilityLabel="Position"
+        accessibilityValue={{ text: `${position} of ${duration}` }}
         tapToSeek
         thumbSize={14}
-        step={1}
+        step={Math.max(1, Math.ceil(lastFrameIndex / MAX_STEP_COUNT))}
         maximumValue={lastFrameIndex}
         value={frameIndex}
         minimumTrackTintColor={colors.mainAction}
