@@ -27,6 +27,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const showToast = useShowToast();
   const isFocused = useIsFocused();
   const reload = useLibraryStore(state => state.reload);
+  const addMissingThumbnails = useLibraryStore(state => state.addMissingThumbnails);
   const waitForSweep = useLibraryStore(state => state.waitForSweep);
   const [importKind, setImportKind] = useState<MediaKind>('video');
   const [isImportOpen, setIsImportOpen] = useState(false);
@@ -35,13 +36,17 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
 
   useFocusEffect(
     useCallback(() => {
-      reload();
+      function refreshLibrary() {
+        reload();
+        void addMissingThumbnails();
+      }
+      refreshLibrary();
       // Dates such as "just now" go stale while the app is in the background.
       const subscription = AppState.addEventListener('change', appState => {
-        if (appState === 'active') reload();
+        if (appState === 'active') refreshLibrary();
       });
       return () => subscription.remove();
-    }, [reload]),
+    }, [reload, addMissingThumbnails]),
   );
 
   /** Other screens write files, so they wait for the sweep. A second tap finds the focus gone. */

@@ -19,7 +19,7 @@ async function inspectFile(fileSystem: FileSystem, path: string): Promise<Partia
 }
 
 /** Returns `recording` unchanged on failure: it plays without a thumbnail. */
-async function addThumbnail(
+export async function addThumbnail(
   { device: { fileSystem, thumbnails }, database }: ServiceContext,
   recording: Recording,
 ): Promise<Recording> {

@@ -61,6 +61,17 @@ test('a file that is written after the sweep, ahead of its row, is kept', async 
   expect(files.has('/app/data/media/importing.mp4')).toBe(true);
 });
 
+test('a thumbnail that fails again is retried the next time', async () => {
+  await storeRecording(context, { thumbnailPath: null });
+  const store = createLibraryStore(context);
+  store.getState().reload();
+  context.device.mediaDecoder.hasVideoDecoder = false;
+  await store.getState().addMissingThumbnails();
+  context.device.mediaDecoder.hasVideoDecoder = true;
+  await store.getState().addMissingThumbnails();
+  expect(files.has(`/app/data/${store.getState().recordings[0].thumbnailPath}`)).toBe(true);
+});
+
 describe('when the rows cannot be read', () => {
   beforeEach(async () => {
     await storeProject(context);

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Project } from '@/domain/project';
 import type { Recording } from '@/domain/recording/recording';
+import { addThumbnail } from '@/services/finalizeRecording';
 import { recoverRecordings, type RecoveryResult } from '@/services/recoverRecordings';
 import type { ServiceContext } from '@/services/serviceContext';
 import { sweepOrphanFiles } from '@/services/sweepOrphanFiles';
@@ -19,6 +20,8 @@ export interface LibraryState extends LibraryContent {
   /** What this launch did with interrupted recordings, until the user has seen it. */
   recoveryReport: RecoveryResult | null;
   reload(): void;
+  /** Retries thumbnails that failed, as on iOS when a recording ends in the background. */
+  addMissingThumbnails(): Promise<void>;
   /** Runs once a launch, after the first render. */
   runLaunchTasks(): Promise<void>;
   /** Await it before writing a file or opening a screen that does. It never rejects. */
@@ -40,6 +43,7 @@ function readContent({ database }: ServiceContext): LibraryContent {
 
 export function createLibraryStore(context: ServiceContext): StoreApi<LibraryState> {
   let sweep: Promise<unknown> | undefined;
+  let isAddingThumbnails = false;
 
   return createStore<LibraryState>((set, get) => ({
     projects: [],
@@ -50,6 +54,17 @@ export function createLibraryStore(context: ServiceContext): StoreApi<LibrarySta
     waitForSweep: () => (sweep ??= Promise.allSettled([sweepOrphanFiles(context)])),
     dismissRecoveryReport: () => set({ recoveryReport: null }),
 
+    async addMissingThumbnails() {
+      const recordings = get().recordings.filter(
+        ({ status, thumbnailPath }) => status === 'ready' && thumbnailPath === null,
+      );
+      if (recordings.length === 0 || isAddingThumbnails) return;
+      isAddingThumbnails = true;
+      await get().waitForSweep();
+      for (const recording of recordings) await addThumbnail(context, recording);
+      isAddingThumbnails = false;
+      get().reload();
+    },
     async runLaunchTasks() {
       // Recovery writes thumbnails, so it must not overlap the sweep.
       await get().waitForSweep();
