@@ -34,6 +34,7 @@ beforeEach(async () => {
   });
   store.getState().setViewportRect(VIEWPORT_RECT, WINDOW_SIZE);
   jest.useFakeTimers();
+  jest.spyOn(console, 'error').mockReset().mockImplementation();
 });
 
 afterEach(() => jest.useRealTimers());
@@ -48,8 +49,8 @@ async function runAction(name, elapsedMs = 0) {
 
 const startRecording = () => runAction('requestStart', 3000);
 
-async function finishRecording(reason) {
-  recorder.finishRecording(reason);
+async function finishRecording(reason, errorMessage?) {
+  recorder.finishRecording(reason, errorMessage);
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -306,6 +307,12 @@ describe('recording', () => {
     expect(getState().failure).toBe('unplayableFile');
     expect(listRows()).toMatchObject([{ status: 'failed', sizeBytes: 40 }]);
     expect(await device.fileSystem.exists(outputPath)).toBe(true);
+  });
+
+  test("the recorder's error message is logged", async () => {
+    await finishRecording('error', 'Encoder reclaimed');
+
+    expect(console.error).toHaveBeenCalledWith('The recorder failed:', 'Encoder reclaimed');
   });
 
   test('a failed thumbnail does not fail the recording', async () => {

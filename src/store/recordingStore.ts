@@ -99,7 +99,8 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
       const { videoBitRate } = getFormat();
       const { isLowStorageAccepted } = state;
       result = await prepareRecording(context, { videoBitRate, isLowStorageAccepted });
-    } catch {
+    } catch (error) {
+      console.error('Preparing the recording failed:', error);
       result = { type: 'failed', failure: 'startFailed' };
     }
     if (isCancelled()) {
@@ -114,7 +115,8 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     const initialGeometry = getGeometry();
     try {
       capture = await startRecording(context, project, getFormat());
-    } catch {
+    } catch (error) {
+      console.error('Starting the recording failed:', error);
       dispatchEvent({ type: 'failed', failure: 'startFailed' });
       return;
     }
@@ -123,7 +125,8 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     else if (getGeometry() !== initialGeometry) sendCropRect();
     dispatchEvent({ type: 'captureStarted', startedAt: Date.now() });
 
-    const { reason } = await capture.finish;
+    const { reason, errorMessage } = await capture.finish;
+    if (errorMessage !== null) console.error('The recorder failed:', errorMessage);
     dispatchEvent({ type: 'captureFinished', reason });
   }
 

@@ -39,10 +39,10 @@ export class FakeScreenRecorder implements ScreenRecorder {
     this.finishRecording('user');
   }
 
-  finishRecording(reason: FinishReason): void {
+  finishRecording(reason: FinishReason, errorMessage: string | null = null): void {
     if (!this.options) return;
     this.options = null;
     this.isCapturing = false;
-    this.finishEmitter.emit({ reason, errorMessage: null });
+    this.finishEmitter.emit({ reason, errorMessage });
   }
 }
