@@ -43,3 +43,10 @@ test('a touch inside a loop misses it', () => {
   ]);
   expect(isTouched(loop, [400, 250], [600, 250], 10)).toBe(false);
 });
+
+test('the wide shading of a tilted pencil can be erased at its edge', () => {
+  // Lying flat, it is four times as wide: 80 pixels.
+  const shading = buildStroke([[0.5, 0.5, 1, Math.PI / 2]], { tool: 'pencil', width: 0.02 });
+  expect(isTouched(shading, [500, 294], [500, 294], 5)).toBe(true);
+  expect(isTouched(shading, [500, 296], [500, 296], 5)).toBe(false);
+});
