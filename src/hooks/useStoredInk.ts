@@ -14,17 +14,29 @@ export function useStoredInk(): SharedValue<SkPicture> {
   useEffect(() => {
     const { mediaSize, getVisibleStrokes } = store.getState();
     const cache = new StrokePictureCache(mediaSize);
-    const redraw = () => scheduleOnUI(showPicture, cache.recordStrokes(getVisibleStrokes()));
+    let frameId: number | null = null;
+
+    function cancelFrame(): void {
+      if (frameId !== null) cancelAnimationFrame(frameId);
+      frameId = null;
+    }
+
+    function redraw(): void {
+      cancelFrame();
+      scheduleOnUI(showPicture, cache.recordStrokes(getVisibleStrokes()));
+    }
 
     redraw();
     const unsubscribe = store.subscribe((state, previous) => {
-      const hasChanged =
-        state.visibleLayers !== previous.visibleLayers ||
-        state.erasedStrokes !== previous.erasedStrokes;
-      if (hasChanged) redraw();
+      if (state.visibleLayers !== previous.visibleLayers) redraw();
+      // The UI thread sends eraser samples without waiting, so a redraw for each would fall behind.
+      else if (state.erasedStrokes !== previous.erasedStrokes) {
+        frameId ??= requestAnimationFrame(redraw);
+      }
     });
     return () => {
       unsubscribe();
+      cancelFrame();
       cache.dispose();
     };
   }, [store, showPicture]);
