@@ -19,22 +19,26 @@ interface Disc extends Point {
 function addSegment(sink: OutlineSink, start: Disc, end: Disc): void {
   'worklet';
   sink.addCircle(end.x, end.y, end.radius);
-  const length = Math.hypot(end.x - start.x, end.y - start.y);
-  const isOneInsideOther = length <= Math.abs(start.radius - end.radius);
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const squaredLength = deltaX * deltaX + deltaY * deltaY;
+  const taper = start.radius - end.radius;
+  const isOneInsideOther = squaredLength <= taper * taper;
   if (isOneInsideOther) return;
 
-  const direction = Math.atan2(end.y - start.y, end.x - start.x);
-  const spread = Math.acos((start.radius - end.radius) / length);
-  const getTangentPoint = (disc: Disc, angle: number): Point => ({
-    x: disc.x + disc.radius * Math.cos(angle),
-    y: disc.y + disc.radius * Math.sin(angle),
-  });
+  // The unit vectors from a centre to its two tangent points lean towards the smaller disc.
+  const along = taper / squaredLength;
+  const across = Math.sqrt(squaredLength - taper * taper) / squaredLength;
+  const leftX = along * deltaX + across * deltaY;
+  const leftY = along * deltaY - across * deltaX;
+  const rightX = along * deltaX - across * deltaY;
+  const rightY = along * deltaY + across * deltaX;
   sink.addPoly(
     [
-      getTangentPoint(start, direction - spread),
-      getTangentPoint(end, direction - spread),
-      getTangentPoint(end, direction + spread),
-      getTangentPoint(start, direction + spread),
+      { x: start.x + start.radius * leftX, y: start.y + start.radius * leftY },
+      { x: end.x + end.radius * leftX, y: end.y + end.radius * leftY },
+      { x: end.x + end.radius * rightX, y: end.y + end.radius * rightY },
+      { x: start.x + start.radius * rightX, y: start.y + start.radius * rightY },
     ],
     true,
   );
