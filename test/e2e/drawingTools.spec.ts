@@ -1,4 +1,4 @@
-import { getButton, getFixturePath, getViewport, pickFile } from './support/app';
+import { getButton, getFixturePath, getViewport, pickFile, WINDOW_SIZES } from './support/app';
 import {
   createHorizontalPath,
   createLinePath,
@@ -188,6 +188,18 @@ test('the palette keeps 12 colours, and has room again after one is removed', as
   await getButton(page, 'Done').click();
   await expect(page.getByText('11 of 12')).toBeVisible();
   await expect(getButton(page, 'Add colour')).toBeVisible();
+});
+
+test('the presets fit one row of 44-point targets on a small phone', async ({ page }) => {
+  await page.setViewportSize(WINDOW_SIZES.smallPhone);
+  await openBoard(page);
+  await getButton(page, 'Colour and width').click();
+  await getButton(page, 'Yellow').hover();
+
+  const firstBox = await getButton(page, 'Yellow').boundingBox();
+  const lastBox = await getButton(page, 'Black').boundingBox();
+  expect(firstBox.width).toBeGreaterThanOrEqual(44);
+  expect(lastBox.x).toBeCloseTo(firstBox.x + 7 * firstBox.width, 0);
 });
 
 test('with stylus-only on, a finger pans and does not draw', async ({ page }) => {

@@ -10,6 +10,7 @@ import { useCustomColors } from '@/hooks/useCustomColors';
 import { radius, spacing } from '@/theme/tokens';
 import { ColorPickerDialog } from './ColorPickerDialog';
 import { SwatchButton } from './SwatchButton';
+import { BUTTON_LENGTH } from './toolbarMetrics';
 
 interface ColorPaletteProps {
   /** #RRGGBB. */
@@ -100,9 +101,10 @@ export function ColorPalette({ selectedHex, onSelect }: ColorPaletteProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  // It reaches into the gutter, so that eight cells of 44 points fit a 360-point window.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
   // Just under an eighth, so that rounding never wraps the eighth colour.
-  cell: { width: '12.49%' },
+  cell: { width: '12.49%', minWidth: BUTTON_LENGTH },
   header: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.md, minHeight: 24 },
   count: { flex: 1 },
   addCircle: { padding: 7, borderRadius: radius.pill },
