@@ -19,7 +19,7 @@ export function WidthSlider({ hasLabel }: { hasLabel: boolean }) {
         </AppText>
       )}
       <Slider
-        aria-label="Width"
+        accessibilityLabel="Width"
         minimumValue={MIN_WIDTH_PT}
         maximumValue={MAX_WIDTH_PT}
         step={1}

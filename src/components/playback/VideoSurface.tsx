@@ -17,7 +17,11 @@ export function VideoSurface({ uri }: { uri: string }) {
       {/* Hides frame 0, which a player shows before its first seek. */}
       {!hasPicture && (
         <View style={[styles.surface, styles.cover]}>
-          <ActivityIndicator aria-label="Loading video" color={darkColors.secondaryText} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel="Loading video"
+            color={darkColors.secondaryText}
+          />
         </View>
       )}
     </View>
