@@ -149,7 +149,7 @@ describe.each([
     test.each([
       ['an image picked as a video', 'wrongType', 'video', JPEG],
       ['a video picked as an image', 'wrongType', 'image', VIDEO],
-      ['an MP4 with only audio', 'wrongType', 'video', buildMp4({ handler: 'soun' })],
+      ['an MP4 with only audio', 'noVideoTrack', 'video', buildMp4({ handler: 'soun' })],
       ['8K', 'resolutionTooHigh', 'video', buildMp4({ size: [7680, 4320] })],
       ['an empty file', 'damagedFile', 'video', Buffer.alloc(0)],
       ['a video cut inside moov', 'damagedFile', 'video', buildMp4({}).subarray(0, 200)],

@@ -45,6 +45,9 @@ type StoredMedia = Pick<
   'mediaPath' | 'mediaType' | 'durationMs' | 'width' | 'height' | 'fps' | 'thumbnailPath'
 >;
 
+/** Past the fade from black that many clips start with. */
+const THUMBNAIL_OFFSET_MS = 3000;
+
 function checkCancellation(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new ImportError({ reason: 'cancelled' });
 }
@@ -97,9 +100,10 @@ async function storeVideo(job: ImportJob): Promise<StoredMedia> {
     });
   }
 
-  const firstFrameTimeMs = video.frameTable.frameTimesUs[0] / 1000;
+  const thumbnailTimeMs =
+    video.frameTable.frameTimesUs[0] / 1000 + Math.min(video.durationMs / 2, THUMBNAIL_OFFSET_MS);
   const thumbnailPath = await storeThumbnail(job, 'jpg', output =>
-    device.thumbnails.createThumbnail(videoPath, firstFrameTimeMs, output),
+    device.thumbnails.createThumbnail(videoPath, thumbnailTimeMs, output),
   );
   const { durationMs, fps, displaySize } = video;
   return { mediaPath, mediaType, durationMs, fps, ...displaySize, thumbnailPath };
@@ -135,8 +139,8 @@ function toImportError(error: unknown, signal: AbortSignal | undefined): ImportE
   if (signal?.aborted) return new ImportError({ reason: 'cancelled' }, error);
   if (error instanceof ImportError) return error;
   if (error instanceof ContainerError) {
-    const reason = error.reason === 'noVideoTrack' ? 'wrongType' : 'damagedFile';
-    return new ImportError({ reason, kind: 'video' }, error);
+    if (error.reason === 'noVideoTrack') return new ImportError({ reason: 'noVideoTrack' }, error);
+    return new ImportError({ reason: 'damagedFile', kind: 'video' }, error);
   }
   return new ImportError({ reason: 'copyFailed' }, error);
 }

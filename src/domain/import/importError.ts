@@ -5,6 +5,7 @@ export type ImportKind = 'video' | 'image';
 
 export type ImportFailure =
   | { reason: 'wrongType'; kind: ImportKind }
+  | { reason: 'noVideoTrack' }
   | { reason: 'resolutionTooHigh'; size: Size }
   | { reason: 'fileTooLarge' }
   | { reason: 'insufficientSpace'; missingBytes: number }
@@ -24,6 +25,11 @@ function describeFailure(failure: ImportFailure): { title: string; message: stri
           failure.kind === 'video'
             ? "This file isn't an MP4 or MOV video. Choose another file."
             : "This file isn't a JPG, PNG or HEIC image. Choose another file.",
+      };
+    case 'noVideoTrack':
+      return {
+        title: 'No video in this file',
+        message: 'This file has no picture. It may hold only sound. Choose another file.',
       };
     case 'resolutionTooHigh':
       return {
