@@ -18,10 +18,15 @@ export function formatTimecode(timeMs: number): string {
 }
 
 /** Formats as "0:42", or "1:02:03" from one hour. */
-export function formatDuration(durationMs: number): string {
-  const { hours, minutes, seconds } = splitTime(durationMs);
+export function formatElapsedTime(timeMs: number): string {
+  const { hours, minutes, seconds } = splitTime(timeMs);
   const leadingPart = hours > 0 ? `${hours}:${padNumber(minutes, 2)}` : minutes;
   return `${leadingPart}:${padNumber(seconds, 2)}`;
+}
+
+/** A clip that is shorter than a second reads "0:01", not "0:00". */
+export function formatDuration(durationMs: number): string {
+  return formatElapsedTime(Math.max(1000, durationMs));
 }
 
 const SIZE_UNITS = ['KB', 'MB', 'GB', 'TB'];

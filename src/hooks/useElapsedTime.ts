@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { formatDuration } from '@/domain/format';
+import { formatElapsedTime } from '@/domain/format';
 import { useRecordingStore } from './recordingContext';
 
 const REFRESH_INTERVAL_MS = 250;
@@ -10,13 +10,13 @@ export function useElapsedTime(): string {
     recordingState.phase === 'recording' ? recordingState.startedAt : null,
   );
   const [elapsedTime, setElapsedTime] = useState(() =>
-    formatDuration(startedAt === null ? 0 : Date.now() - startedAt),
+    formatElapsedTime(startedAt === null ? 0 : Date.now() - startedAt),
   );
 
   useEffect(() => {
     if (startedAt === null) return undefined;
     const timer = setInterval(
-      () => setElapsedTime(formatDuration(Date.now() - startedAt)),
+      () => setElapsedTime(formatElapsedTime(Date.now() - startedAt)),
       REFRESH_INTERVAL_MS,
     );
     return () => clearInterval(timer);

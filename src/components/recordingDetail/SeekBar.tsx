@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { formatDuration } from '@/domain/format';
+import { formatDuration, formatElapsedTime } from '@/domain/format';
 import { getDurationMs, getFrameTimeMs, getLastFrameIndex } from '@/domain/frames/frameTable';
 import { usePlaybackStore } from '@/hooks/playbackContext';
 import { useColors } from '@/hooks/useColors';
@@ -23,7 +23,7 @@ export function SeekBar() {
   const position =
     frameIndex === lastFrameIndex
       ? duration
-      : formatDuration(getFrameTimeMs(frameTable, frameIndex));
+      : formatElapsedTime(getFrameTimeMs(frameTable, frameIndex));
   const timeProps = {
     variant: 'caption',
     color: 'secondaryText',
