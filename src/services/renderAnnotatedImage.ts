@@ -9,6 +9,7 @@ import {
 import type { FileSystem } from '@/device/FileSystem';
 import type { Stroke } from '@/domain/drawing/stroke';
 import type { Size } from '@/domain/geometry';
+import { darkColors } from '@/theme/colors';
 import { drawCovering, drawStrokes, rasterize } from './rendering/rasterize';
 import type { ServiceContext } from './serviceContext';
 
@@ -49,7 +50,7 @@ export async function renderAnnotatedImage(
     return rasterize(
       outputSize,
       canvas => {
-        canvas.clear(Skia.Color('black'));
+        canvas.clear(Skia.Color(background ? darkColors.imageBacking : darkColors.mediaBackground));
         if (background) drawBackground(canvas, background, outputSize);
         drawStrokes(canvas, strokes, mediaSize, outputSize);
       },

@@ -7,6 +7,8 @@ const fixedColors = {
   mediaBackground: '#000000',
   mediaBadge: 'rgba(0, 0, 0, 0.72)',
   onMedia: '#FFFFFF',
+  /** Behind a transparent image. Both black and white lines show on it. */
+  imageBacking: '#C7C7CC',
 };
 
 export const darkColors = {

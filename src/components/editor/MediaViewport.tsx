@@ -6,6 +6,7 @@ import { PipWindow } from '@/components/camera/PipWindow';
 import { DrawingSurface } from '@/components/drawing/DrawingSurface';
 import { VideoSurface } from '@/components/playback/VideoSurface';
 import { useDevice } from '@/hooks/appContexts';
+import { useColors } from '@/hooks/useColors';
 import { useEditor } from './editorContext';
 import { getRectStyle } from './Region';
 
@@ -17,6 +18,7 @@ type MediaViewportProps = Pick<
 /** The media, the strokes and the PIP, and nothing else: a clean feed records this rectangle. */
 export function MediaViewport(gestureProps: MediaViewportProps) {
   const { fileSystem } = useDevice();
+  const colors = useColors();
   const { session, layout } = useEditor();
   const { media } = session;
   const { width, height } = layout.viewport;
@@ -36,7 +38,7 @@ export function MediaViewport(gestureProps: MediaViewportProps) {
             source={{ uri: fileSystem.getUri(media.path) }}
             resizeMethod="none"
             resizeMode="stretch"
-            style={styles.image}
+            style={[styles.image, { backgroundColor: colors.imageBacking }]}
           />
         )}
         {media.mode === 'live' && <LiveCameraView />}

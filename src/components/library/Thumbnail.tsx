@@ -24,7 +24,13 @@ export function Thumbnail({ storedPath, placeholderIcon, durationMs, style }: Th
   const [failedPath, setFailedPath] = useState<string | null>(null);
 
   return (
-    <View style={[styles.thumbnail, { backgroundColor: colors.placeholder }, style]}>
+    <View
+      style={[
+        styles.thumbnail,
+        { backgroundColor: colors.placeholder, borderColor: colors.placeholder },
+        style,
+      ]}
+    >
       {storedPath !== null && storedPath !== failedPath ? (
         <Image
           key={storedPath}
@@ -32,7 +38,10 @@ export function Thumbnail({ storedPath, placeholderIcon, durationMs, style }: Th
           source={{ uri: getStoredUri(fileSystem, storedPath) }}
           fadeDuration={0}
           onError={() => setFailedPath(storedPath)}
-          style={StyleSheet.absoluteFill}
+          style={[
+            StyleSheet.absoluteFill,
+            storedPath.endsWith('.png') && { backgroundColor: colors.imageBacking },
+          ]}
         />
       ) : (
         <Icon name={placeholderIcon} size={24} color="secondaryText" />
@@ -49,6 +58,8 @@ const styles = StyleSheet.create({
     aspectRatio: THUMBNAIL_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
+    // A dark picture would otherwise vanish into the page.
+    borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
   duration: { right: 0, bottom: 0 },
