@@ -6,12 +6,13 @@ import {
   getViewport,
   openApp,
   openInEditor,
+  pickFile,
   WINDOW_SIZES,
 } from './support/app';
 import { decodeImage } from './support/decodeImage';
-import { createLinePath, isInk, Pointers } from './support/drawing';
+import { createLinePath, findInk, isInk, Pointers } from './support/drawing';
 import { exportWith, getProjectCards } from './support/library';
-import { readStamp } from './support/pixels';
+import { captureViewport, getPixel, readStamp } from './support/pixels';
 import { expectFrame, goToFrame, openStampedClip } from './support/playback';
 import { openLiveCamera } from './support/recording';
 import { expect, test } from './support/test';
@@ -134,6 +135,38 @@ for (const mode of ['video', 'image', 'live']) {
     }).toPass();
   });
 }
+
+test('a palm presses no control while a stylus is down', async ({ page }) => {
+  await MODES.image.openEditor(page);
+  await drawCenterLine(page);
+  const viewport = (await getViewport(page).boundingBox())!;
+  const button = (await getButton(page, 'Clear layer').boundingBox())!;
+  const pointers = await Pointers.attach(page);
+
+  await pointers.pressStylus([[0.3, 0.6], ...createLinePath([0.3, 0.8], [0.7, 0.8])]);
+  await expect.poll(() => findInk(page, [0.5, 0.8])).toEqual([true]);
+  await pointers.dragFinger([
+    [(button.x + 20 - viewport.x) / viewport.width, (button.y + 20 - viewport.y) / viewport.height],
+  ]);
+  await pointers.liftStylus([0.7, 0.8]);
+
+  await getButton(page, 'Undo').click();
+  await expect.poll(() => findInk(page, [0.5, 0.5], [0.5, 0.8])).toEqual([true, false]);
+});
+
+test('a transparent image has a light ground in the Editor and in an export', async ({ page }) => {
+  const transparentImage = new PNG({ width: 64, height: 64 });
+  await openApp(page);
+  await pickFile(page, 'Image', {
+    name: 'board.png',
+    mimeType: 'image/png',
+    buffer: PNG.sync.write(transparentImage),
+  });
+  await expect
+    .poll(async () => getPixel(await captureViewport(page), 0.5, 0.5)[0])
+    .toBeGreaterThan(150);
+  expect(getPixel(await exportImage(page), 0.5, 0.5)[0]).toBeGreaterThan(150);
+});
 
 test('a project whose media file is gone says so, and leads back', async ({ page }) => {
   await openApp(page, 'missingMedia');

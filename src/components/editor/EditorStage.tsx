@@ -9,10 +9,10 @@ import { useRecordingStore } from '@/hooks/recordingContext';
 import { useRecordingUi } from '@/hooks/useRecordingUi';
 import { useStopGesture } from '@/hooks/useStopGesture';
 import { CleanFeedControls } from './CleanFeedControls';
-import { controlStyles } from './controlStyles';
 import { useEditor } from './editorContext';
 import { EditorControls } from './EditorControls';
 import { MediaViewport } from './MediaViewport';
+import { PalmShield } from './PalmShield';
 import { Region } from './Region';
 import { ViewportMask } from './ViewportMask';
 
@@ -39,9 +39,10 @@ export function EditorStage({ isLayerPanelOpen }: { isLayerPanelOpen: boolean })
         <ViewportMask viewport={layout.viewport} />
         <EditorControls isHidden={areControlsHidden} isLayerPanelOpen={isLayerPanelOpen} />
         {areControlsHidden && <CleanFeedControls />}
-        <Region rect={layout.notice} style={controlStyles.centered}>
+        <Region rect={layout.notice}>
           <AngleReadout />
         </Region>
+        <PalmShield isStylusDown={isStylusDown} />
       </View>
     </GestureDetector>
   );

@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   toast: {
-    minHeight: 44,
+    minHeight: 48,
+    width: '100%',
     maxWidth: 480,
     flexDirection: 'row',
     alignItems: 'center',
