@@ -3,19 +3,15 @@ import { updateProject } from '@/storage/projectRepository';
 import { useServiceContext } from './appContexts';
 import type { EditorSession } from './useEditorSession';
 
-const SAVE_DELAY_MS = 200;
-
-/** Stores the current frame, so that the project reopens on it even after the app is killed. */
+/** Stores each frame that a seek settles on, so that the project reopens there even after a kill. */
 export function useSavedFramePosition({ project, playbackStore }: EditorSession): void {
   const { database } = useServiceContext();
 
   useEffect(() => {
     if (!playbackStore) return undefined;
-    let saveTimer: ReturnType<typeof setTimeout> | undefined;
     let savedFrameIndex = playbackStore.getState().frameIndex;
 
     const saveFrameIndex = () => {
-      clearTimeout(saveTimer);
       const { frameIndex } = playbackStore.getState();
       if (frameIndex === savedFrameIndex) return;
       try {
@@ -26,9 +22,8 @@ export function useSavedFramePosition({ project, playbackStore }: EditorSession)
       }
     };
 
-    const unsubscribe = playbackStore.subscribe(() => {
-      clearTimeout(saveTimer);
-      saveTimer = setTimeout(saveFrameIndex, SAVE_DELAY_MS);
+    const unsubscribe = playbackStore.subscribe(({ isPlaying, isSeeking }) => {
+      if (!isPlaying && !isSeeking) saveFrameIndex();
     });
     return () => {
       unsubscribe();
