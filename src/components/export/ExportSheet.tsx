@@ -56,7 +56,7 @@ export function ExportSheet({
         <View style={styles.subject}>
           <AppText variant="row">{SUBJECTS[project.mode]}, with its drawings</AppText>
           <AppText variant="caption" color="secondaryText">
-            A JPEG picture, without the controls
+            A JPEG of the whole picture, without zoom or the camera window
           </AppText>
         </View>
         <ShareButton control={exportControl} />
