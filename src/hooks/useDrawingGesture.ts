@@ -78,5 +78,10 @@ export function useDrawingGesture(
       routeTouches(event, 'handleCancel');
       endAfterLastTouch(event);
     },
+    // A tool that outlived the gesture would keep the frame held and the controls shielded.
+    onFinalize: () => {
+      'worklet';
+      session.get()?.router.interrupt();
+    },
   });
 }

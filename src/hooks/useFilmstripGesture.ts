@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -33,8 +34,15 @@ export function useFilmstripGesture({ width, msPerPoint, snapTimesMs }: Filmstri
   const dragTarget = useSharedValue<LoopEdge | 'playhead' | null>(null);
   const dragTimeMs = useSharedValue(0);
 
+  // A drag that overlaps a stroke is the drawing hand's palm, and is ignored until it lifts.
+  const abandonDragIfHeld = useLatestCallback(() => {
+    if (store.getState().isFrameHeld) dragTarget.set(null);
+  });
+  useEffect(() => store.subscribe(abandonDragIfHeld), [store, abandonDragIfHeld]);
+
   const playSnapTick = useLatestCallback(() => haptics.playTick());
   const applyDrag = useLatestCallback((target: LoopEdge | 'playhead', timeMs: number) => {
+    abandonDragIfHeld();
     const frameIndex = findFrameAtTimeMs(frameTable, Math.round(timeMs));
     if (target === 'playhead') seekToFrame(frameIndex);
     else setLoopEdge(target, frameIndex);
@@ -69,7 +77,7 @@ export function useFilmstripGesture({ width, msPerPoint, snapTimesMs }: Filmstri
       const target = dragTarget.get();
       if (target === 'start' || target === 'end') {
         moveDrag(target, dragTimeMs.get() + getLoopHandleChangeMs(changeX, velocityX, msPerPoint));
-      } else {
+      } else if (target === 'playhead') {
         movePlayhead(x, velocityX);
       }
     },

@@ -36,11 +36,12 @@ export function useInkSession(options: Options): SharedValue<InkSession | null> 
   }, [settings, tool, colorHex, widthPt, isStylusOnly, isZoomable]);
 
   useEffect(() => {
-    const { mediaSize, pausePlayback, addStroke, sweepEraser, endErasing } =
+    const { mediaSize, holdFrame, releaseFrame, addStroke, sweepEraser, endErasing } =
       drawingStore.getState();
     const { setLineAngle, setZoomScale } = toolStore.getState();
     const listeners: InkListeners = {
-      onToolStart: pausePlayback,
+      onToolStart: holdFrame,
+      onToolEnd: releaseFrame,
       onSnap: () => haptics.playImpact(),
       onLineAngleChange: setLineAngle,
       onStroke(stroke, shape) {

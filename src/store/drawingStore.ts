@@ -36,6 +36,9 @@ export interface DrawingState extends DrawingSnapshot {
   /** Follows playback and background saves until the returned function is called. */
   connect(): () => void;
   pausePlayback(): void;
+  /** Keeps a stroke on the frame where it began, whatever else the hand touches meanwhile. */
+  holdFrame(): void;
+  releaseFrame(): void;
   addStroke(stroke: Stroke, shape: Stroke | null): void;
   sweepEraser(sweep: EraserSweep): void;
   /** Returns true when the gesture touched only strokes of layers that are not active. */
@@ -138,6 +141,8 @@ export function createDrawingStore(options: DrawingOptions): DrawingStore {
       },
 
       pausePlayback: () => playbackStore?.getState().pause(),
+      holdFrame: () => playbackStore?.getState().holdFrame(),
+      releaseFrame: () => playbackStore?.getState().releaseFrame(),
 
       addStroke: withPublish((stroke, shape) => editor.addStroke(stroke, shape)),
 

@@ -195,3 +195,50 @@ test('waitForSeekIdle waits out a run of seeks', async () => {
 
   expect(onIdle).toHaveBeenCalled();
 });
+
+describe('a held frame', () => {
+  test.each([
+    ['play', actions => actions.togglePlayback()],
+    ['a seek', actions => actions.seekToFrame(100)],
+    ['a step', actions => actions.stepFrames(1)],
+    ['a loop edge', actions => actions.setLoopEdge('start', 10)],
+  ])('ignores %s', async (_, sendCommand) => {
+    const { store, actions, commands } = await openStore(50);
+    actions.toggleLoop();
+    actions.holdFrame();
+    const heldState = store.getState();
+
+    sendCommand(actions);
+
+    expect(store.getState()).toEqual(heldState);
+    expect(commands).toEqual([]);
+  });
+
+  test('stops playback', async () => {
+    const { store, actions } = await openStore(50);
+    actions.play();
+    actions.holdFrame();
+    expect(store.getState().isPlaying).toBe(false);
+  });
+
+  test('ends a jog that begins meanwhile, which then stays without effect', async () => {
+    const { store, actions } = await openStore(50);
+    const onInterrupt = jest.fn();
+    actions.holdFrame();
+    actions.beginJog(onInterrupt);
+    actions.releaseFrame();
+
+    actions.jogToFrame(60);
+
+    expect(onInterrupt).toHaveBeenCalledTimes(1);
+    expect(store.getState().frameIndex).toBe(50);
+  });
+
+  test('moves again once it is released', async () => {
+    const { store, actions } = await openStore(50);
+    actions.holdFrame();
+    actions.releaseFrame();
+    actions.stepFrames(1);
+    expect(store.getState().frameIndex).toBe(51);
+  });
+});

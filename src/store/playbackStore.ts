@@ -28,6 +28,8 @@ export interface PlaybackState {
   /** False until the player has completed its first seek. */
   hasPicture: boolean;
   hasError: boolean;
+  /** While true, commands to play, seek, step, jog or move a loop edge do nothing. */
+  isFrameHeld: boolean;
   rate: PlaybackRate;
   isMuted: boolean;
   loopRange: LoopRange | null;
@@ -37,6 +39,9 @@ export interface PlaybackState {
   /** Holds the picture on the current `frameIndex`: stops playback, and a jog with its momentum. */
   pause(): void;
   togglePlayback(): void;
+  /** Pauses, and stays on that frame until `releaseFrame`. */
+  holdFrame(): void;
+  releaseFrame(): void;
   /** Pauses, and clamps `frameIndex` to the clip. */
   seekToFrame(frameIndex: number): void;
   stepFrames(frameCount: number): void;
@@ -110,13 +115,14 @@ export function createPlaybackStore({
       isSeeking: true,
       hasPicture: false,
       hasError: false,
+      isFrameHeld: false,
       rate: 1,
       isMuted: false,
       loopRange: null,
 
       play() {
-        const { frameIndex, isPlaying, isSeeking, hasError, loopRange } = get();
-        if (isPlaying || hasError) return;
+        const { frameIndex, isPlaying, isSeeking, hasError, isFrameHeld, loopRange } = get();
+        if (isPlaying || hasError || isFrameHeld) return;
         interruptJog();
         const { start, end } = loopRange ?? { start: 0, end: lastFrameIndex };
         if (frameIndex < start || frameIndex >= end) return showFrame(start, true);
@@ -135,7 +141,15 @@ export function createPlaybackStore({
         else get().play();
       },
 
+      holdFrame() {
+        get().pause();
+        set({ isFrameHeld: true });
+      },
+
+      releaseFrame: () => set({ isFrameHeld: false }),
+
       seekToFrame(frameIndex) {
+        if (get().isFrameHeld) return;
         // Pausing has its own seek: Android ignores a target that equals the position where
         // playback happened to stop, although the two can mean different frames.
         get().pause();
@@ -147,6 +161,7 @@ export function createPlaybackStore({
       },
 
       beginJog(onInterrupt) {
+        if (get().isFrameHeld) return onInterrupt();
         if (onInterrupt !== onJogInterrupt) get().pause();
         onJogInterrupt = onInterrupt;
       },
@@ -168,8 +183,8 @@ export function createPlaybackStore({
       },
 
       setLoopEdge(edge, frameIndex) {
-        const { loopRange: previousRange, seekToFrame } = get();
-        if (previousRange === null) return;
+        const { loopRange: previousRange, isFrameHeld, seekToFrame } = get();
+        if (previousRange === null || isFrameHeld) return;
         const loopRange = moveLoopEdge(frameTable, previousRange, edge, frameIndex);
         set({ loopRange });
         seekToFrame(loopRange[edge]);

@@ -17,6 +17,7 @@ function createHarness({ isStylusOnly = false } = {}) {
         cancel() {},
       };
     },
+    onToolEnd() {},
     onPinch(from, to, factor) {
       result.scale *= factor;
       result.panX += to.x - from.x;

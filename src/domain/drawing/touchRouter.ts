@@ -9,6 +9,8 @@ const ESTABLISHED_DISTANCE_PT = 48;
 export interface TouchRouterDelegate {
   isStylusOnly(): boolean;
   startTool(sample: PointerSample): ToolGesture;
+  /** Follows the `finish` or `cancel` of each gesture that `startTool` returned. */
+  onToolEnd(): void;
   /** Moves the picture from `from` to `to`, and scales it by `factor`. */
   onPinch(from: Point, to: Point, factor: number): void;
   onPinchEnd(): void;
@@ -65,10 +67,12 @@ export function createTouchRouter(delegate: TouchRouterDelegate): TouchRouter {
   }
 
   function endTool(isKept: boolean): void {
-    if (isKept) tool?.gesture.finish();
-    else tool?.gesture.cancel();
+    if (!tool) return;
+    if (isKept) tool.gesture.finish();
+    else tool.gesture.cancel();
     tool = null;
     delegate.setStylusDown(false);
+    delegate.onToolEnd();
   }
 
   function removePinchFinger(id: number): void {

@@ -29,8 +29,10 @@ function createSession(tool) {
     ]),
   );
   const picture = createSharedValue(null);
+  const isStylusDown = createSharedValue(false);
   const listeners = {
     onToolStart: jest.fn(),
+    onToolEnd: jest.fn(),
     onSnap: jest.fn(),
     onLineAngleChange: jest.fn(),
     onStroke: jest.fn(),
@@ -38,12 +40,12 @@ function createSession(tool) {
     onEraserEnd: jest.fn(),
     onZoomEnd: jest.fn(),
   };
-  const { router } = copyValue(createInkSession)({
+  const { router, dispose } = copyValue(createInkSession)({
     mediaSize: SIZE,
     viewportSize: createSharedValue(SIZE),
     settings: createSharedValue({ tool, colorHex: '#FFD60A', widthPt: 20, isZoomable: true }),
     zoom: createSharedValue(NO_ZOOM),
-    isStylusDown: createSharedValue(false),
+    isStylusDown,
     showPicture: picture.set,
     listeners: copyValue(listeners),
   });
@@ -59,7 +61,7 @@ function createSession(tool) {
     const draw = canvas => canvas.drawPicture(picture.get());
     return rasterize(SIZE, draw, image => image.readPixels())[4 * (y * SIZE.width + x) + 3];
   }
-  return { router, listeners, drag, getAlpha };
+  return { router, dispose, isStylusDown, listeners, drag, getAlpha };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -101,5 +103,30 @@ describe('on a separate UI runtime', () => {
     router.handleMove(buildSample(300, 100, { id: 1 }));
     router.interrupt();
     expect(listeners.onZoomEnd.mock.calls).toEqual([[2]]);
+  });
+});
+
+describe('the end of a tool', () => {
+  const STYLUS = buildSample(100, 100, { isStylus: true });
+
+  test.each([
+    ['lifts', ({ router }) => router.handleUp(STYLUS)],
+    ['is cancelled', ({ router }) => router.handleCancel(STYLUS)],
+    ['is interrupted', ({ router }) => router.interrupt()],
+    ['outlives the session', ({ dispose }) => dispose()],
+  ])('is reported after the stroke when the stylus %s', (_, endStroke) => {
+    const session = createSession('fountain');
+    const { onStroke, onToolEnd } = session.listeners;
+    session.router.handleDown(STYLUS);
+    endStroke(session);
+    expect(session.isStylusDown.get()).toBe(false);
+    expect(onToolEnd.mock.invocationCallOrder).toEqual([onStroke.mock.invocationCallOrder[0] + 1]);
+  });
+
+  test('is reported when a second finger turns the stroke into a pinch', () => {
+    const { router, listeners } = createSession('fountain');
+    router.handleDown(buildSample(100, 100));
+    router.handleDown(buildSample(200, 100, { id: 1 }));
+    expect(listeners.onToolEnd).toHaveBeenCalledTimes(1);
   });
 });

@@ -32,6 +32,8 @@ export interface InkSettings {
 /** Functions of the React Native runtime, which the session schedules from the UI thread. */
 export interface InkListeners {
   onToolStart(): void;
+  /** Follows each `onToolStart`, after the tool's result has been reported. */
+  onToolEnd(): void;
   onSnap(): void;
   onLineAngleChange(angleDegrees: number | null): void;
   /** Must lead to one call of `releaseStroke`, in the frame that first shows the stored stroke. */
@@ -105,6 +107,7 @@ export function createInkSession(options: InkSessionOptions): InkSession {
       const width = widthPt / transform.scale / getLongEdge(mediaSize);
       return startPen(sample, { tool, color: `${colorHex}FF`, width }, transform);
     },
+    onToolEnd: () => scheduleOnRN(listeners.onToolEnd),
     onPinch: (from, to, factor) => {
       if (!settings.get().isZoomable) return;
       zoom.set(applyPinch(zoom.get(), viewportSize.get(), from, to, factor));
