@@ -4,14 +4,25 @@ import { waitForSeekIdle } from '@/store/waitForSeekIdle';
 import { useDevice } from './appContexts';
 import { usePlaybackStoreApi } from './playbackContext';
 
-/** Returns the image URIs that have loaded, by tile index. */
+/** The image URIs that have loaded, by tile count and then by tile index. */
+type LoadedUris = Record<number, Partial<Record<number, string>>>;
+
+/** Until its own picture loads, a tile shows the one that another layout had at its position. */
+function findTileUri(loadedUris: LoadedUris, tileIndex: number, tileCount: number) {
+  const position = (tileIndex + 0.5) / tileCount;
+  return [tileCount, ...Object.keys(loadedUris).map(Number)]
+    .map(count => loadedUris[count]?.[Math.floor(position * count)])
+    .find(uri => uri !== undefined);
+}
+
+/** Returns the image URI of each tile, or undefined while it has none. */
 export function useFilmstripThumbnails(
   videoPath: string,
   tileCount: number,
-): Partial<Record<number, string>> {
+): (string | undefined)[] {
   const device = useDevice();
   const store = usePlaybackStoreApi();
-  const [uris, setUris] = useState<Record<number, string>>({});
+  const [loadedUris, setLoadedUris] = useState<LoadedUris>({});
 
   useEffect(() => {
     const { frameTimesUs } = store.getState().frameTable;
@@ -24,10 +35,13 @@ export function useFilmstripThumbnails(
       signal: abortController.signal,
       waitForDecoder: () => waitForSeekIdle(store),
       onThumbnail: (tileIndex, path) =>
-        setUris(previousUris => ({ ...previousUris, [tileIndex]: device.fileSystem.getUri(path) })),
+        setLoadedUris(previous => ({
+          ...previous,
+          [tileCount]: { ...previous[tileCount], [tileIndex]: device.fileSystem.getUri(path) },
+        })),
     });
     return () => abortController.abort();
   }, [device, store, videoPath, tileCount]);
 
-  return uris;
+  return Array.from({ length: tileCount }, (_, index) => findTileUri(loadedUris, index, tileCount));
 }

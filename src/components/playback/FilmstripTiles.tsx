@@ -18,16 +18,17 @@ export function FilmstripTiles({ videoPath, width, height }: FilmstripTilesProps
 
   return (
     <View aria-hidden style={[styles.strip, { height }]}>
-      {Array.from({ length: tileCount }, (_, tileIndex) => (
+      {uris.map((uri, tileIndex) => (
         <View
           key={tileIndex}
           testID="filmstrip-tile"
           style={[styles.tile, { backgroundColor: colors.placeholder }]}
         >
-          {uris[tileIndex] !== undefined && (
+          {uri !== undefined && (
             <Image
               testID="filmstrip-thumbnail"
-              source={{ uri: uris[tileIndex] }}
+              source={{ uri }}
+              fadeDuration={0}
               style={styles.tile}
             />
           )}
