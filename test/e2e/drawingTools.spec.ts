@@ -11,6 +11,7 @@ import {
 } from './support/drawing';
 import { openSettings } from './support/library';
 import { captureViewport } from './support/pixels';
+import { startRecording } from './support/recording';
 import { expect, test } from './support/test';
 
 /** The board is dark blue. */
@@ -221,4 +222,17 @@ test('with stylus-only on, a finger pans and does not draw', async ({ page }) =>
       [0.4, 0.2],
     ],
   );
+});
+
+test('the inline options close on a colour, and reopen scrolled to it', async ({ page }) => {
+  await openBoard(page);
+  await startRecording(page);
+  await getButton(page, 'Show controls').click();
+  await getButton(page, 'Colour and width').click();
+
+  await getButton(page, 'White').click();
+  await expect(getButton(page, 'White')).toHaveCount(0);
+
+  await getButton(page, 'Colour and width').click();
+  await expect(getButton(page, 'White')).toBeInViewport({ ratio: 0.9 });
 });
