@@ -38,7 +38,8 @@ export interface DrawingState extends DrawingSnapshot {
   pausePlayback(): void;
   /** Keeps a stroke on the frame where it began, whatever else the hand touches meanwhile. */
   holdFrame(): void;
-  releaseFrame(): void;
+  /** Playback resumes after a touch that was not kept, such as the first finger of a pinch. */
+  releaseFrame(isKept: boolean): void;
   addStroke(stroke: Stroke, shape: Stroke | null): void;
   sweepEraser(sweep: EraserSweep): void;
   /** Returns true when the gesture touched only strokes of layers that are not active. */
@@ -142,7 +143,11 @@ export function createDrawingStore(options: DrawingOptions): DrawingStore {
 
       pausePlayback: () => playbackStore?.getState().pause(),
       holdFrame: () => playbackStore?.getState().holdFrame(),
-      releaseFrame: () => playbackStore?.getState().releaseFrame(),
+
+      releaseFrame(isKept) {
+        if (isKept) playbackStore?.getState().releaseFrame();
+        else playbackStore?.getState().cancelHold();
+      },
 
       addStroke: withPublish((stroke, shape) => editor.addStroke(stroke, shape)),
 

@@ -242,3 +242,22 @@ describe('a held frame', () => {
     expect(store.getState().frameIndex).toBe(51);
   });
 });
+
+describe('a cancelled hold', () => {
+  test.each([true, false])('restores isPlaying to %s', async isPlaying => {
+    const { store, actions } = await openStore(50);
+    if (isPlaying) actions.play();
+    actions.holdFrame();
+    actions.cancelHold();
+    expect(store.getState()).toMatchObject({ isPlaying, isFrameHeld: false });
+  });
+
+  test('does not resume after a pause during the hold, as when the app is hidden', async () => {
+    const { store, actions } = await openStore(50);
+    actions.play();
+    actions.holdFrame();
+    actions.pause();
+    actions.cancelHold();
+    expect(store.getState().isPlaying).toBe(false);
+  });
+});

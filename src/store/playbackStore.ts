@@ -42,6 +42,8 @@ export interface PlaybackState {
   /** Pauses, and stays on that frame until `releaseFrame`. */
   holdFrame(): void;
   releaseFrame(): void;
+  /** Releases the frame, and resumes playback if only `holdFrame` had paused it. */
+  cancelHold(): void;
   /** Pauses, and clamps `frameIndex` to the clip. */
   seekToFrame(frameIndex: number): void;
   stepFrames(frameCount: number): void;
@@ -82,6 +84,7 @@ export function createPlaybackStore({
   let player: VideoPlayerHandle | null = null;
   let seekQueue: SeekQueue | null = null;
   let onJogInterrupt: (() => void) | null = null;
+  let isPausedByHold = false;
 
   function interruptJog(): void {
     onJogInterrupt?.();
@@ -131,6 +134,7 @@ export function createPlaybackStore({
       },
 
       pause() {
+        isPausedByHold = false;
         interruptJog();
         // The player has run on since its last report, so it is sought back.
         if (get().isPlaying) showFrame(get().frameIndex, false);
@@ -142,11 +146,18 @@ export function createPlaybackStore({
       },
 
       holdFrame() {
-        get().pause();
+        const { isPlaying, pause } = get();
+        pause();
+        isPausedByHold = isPlaying;
         set({ isFrameHeld: true });
       },
 
       releaseFrame: () => set({ isFrameHeld: false }),
+
+      cancelHold() {
+        get().releaseFrame();
+        if (isPausedByHold) get().play();
+      },
 
       seekToFrame(frameIndex) {
         if (get().isFrameHeld) return;

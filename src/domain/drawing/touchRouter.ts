@@ -10,7 +10,7 @@ export interface TouchRouterDelegate {
   isStylusOnly(): boolean;
   startTool(sample: PointerSample): ToolGesture;
   /** Follows the `finish` or `cancel` of each gesture that `startTool` returned. */
-  onToolEnd(): void;
+  onToolEnd(isKept: boolean): void;
   /** Moves the picture from `from` to `to`, and scales it by `factor`. */
   onPinch(from: Point, to: Point, factor: number): void;
   onPinchEnd(): void;
@@ -72,7 +72,7 @@ export function createTouchRouter(delegate: TouchRouterDelegate): TouchRouter {
     else tool.gesture.cancel();
     tool = null;
     delegate.setStylusDown(false);
-    delegate.onToolEnd();
+    delegate.onToolEnd(isKept);
   }
 
   function removePinchFinger(id: number): void {

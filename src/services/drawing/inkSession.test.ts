@@ -127,6 +127,6 @@ describe('the end of a tool', () => {
     const { router, listeners } = createSession('fountain');
     router.handleDown(buildSample(100, 100));
     router.handleDown(buildSample(200, 100, { id: 1 }));
-    expect(listeners.onToolEnd).toHaveBeenCalledTimes(1);
+    expect(listeners.onToolEnd.mock.calls).toEqual([[false]]);
   });
 });

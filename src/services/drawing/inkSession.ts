@@ -33,7 +33,7 @@ export interface InkSettings {
 export interface InkListeners {
   onToolStart(): void;
   /** Follows each `onToolStart`, after the tool's result has been reported. */
-  onToolEnd(): void;
+  onToolEnd(isKept: boolean): void;
   onSnap(): void;
   onLineAngleChange(angleDegrees: number | null): void;
   /** Must lead to one call of `releaseStroke`, in the frame that first shows the stored stroke. */
@@ -107,7 +107,7 @@ export function createInkSession(options: InkSessionOptions): InkSession {
       const width = widthPt / transform.scale / getLongEdge(mediaSize);
       return startPen(sample, { tool, color: `${colorHex}FF`, width }, transform);
     },
-    onToolEnd: () => scheduleOnRN(listeners.onToolEnd),
+    onToolEnd: isKept => scheduleOnRN(listeners.onToolEnd, isKept),
     onPinch: (from, to, factor) => {
       if (!settings.get().isZoomable) return;
       zoom.set(applyPinch(zoom.get(), viewportSize.get(), from, to, factor));
