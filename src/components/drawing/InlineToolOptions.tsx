@@ -12,7 +12,7 @@ import { BUTTON_LENGTH } from './toolbarMetrics';
 import { WidthSlider } from './WidthSlider';
 
 /** About what the slider and the Close button need. */
-const RESERVED_WIDTH = 210;
+const RESERVED_WIDTH = 220;
 
 /** Width and colour in one strip, because a sheet would cover the picture that is being recorded. */
 export function InlineToolOptions({ onClose }: { onClose(): void }) {
