@@ -2,7 +2,7 @@ import {
   Canvas,
   Group,
   LinearGradient,
-  Path,
+  Points,
   Rect,
   RoundedRect,
   useFont,
@@ -11,6 +11,7 @@ import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import labelFontSource from '@/assets/fonts/AtkinsonHyperlegibleNext-Medium.ttf';
 import { getLastFrameIndex } from '@/domain/frames/frameTable';
 import { JOG_TICK_SPACING } from '@/domain/frames/scrubbing';
+import type { Point } from '@/domain/geometry';
 import { usePlaybackStore } from '@/hooks/playbackContext';
 import { useColors } from '@/hooks/useColors';
 import { JogRulerLabel } from './JogRulerLabel';
@@ -25,12 +26,12 @@ const PLAYHEAD_SIZE = { width: 3, height: 26 };
 const FADE_COLORS = ['transparent', 'black', 'black', 'transparent'];
 const FADE_POSITIONS = [0, 0.25, 0.75, 1];
 
-function buildTickPath(tickCount: number, spacing: number, length: number): string {
-  const top = TICK_CENTER_Y - length / 2;
-  return Array.from(
-    { length: tickCount },
-    (_, index) => `M${index * spacing} ${top}v${length}`,
-  ).join('');
+/** Returns both ends of each tick. Separate lines cost the GPU far less than one stroked path. */
+function buildTickPoints(tickCount: number, spacing: number, length: number): Point[] {
+  return Array.from({ length: tickCount }, (_, index) => index * spacing).flatMap(x => [
+    { x, y: TICK_CENTER_Y - length / 2 },
+    { x, y: TICK_CENTER_Y + length / 2 },
+  ]);
 }
 
 interface JogRulerScaleProps {
@@ -64,13 +65,18 @@ export function JogRulerScale({ width, position }: JogRulerScaleProps) {
   return (
     <Canvas style={{ width, height: RULER_HEIGHT }}>
       <Group clip={clipBounds}>
-        <Group transform={transform} style="stroke" strokeWidth={1.5} strokeCap="round">
-          <Path
-            path={buildTickPath(sectionCount * FRAMES_PER_SECTION, JOG_TICK_SPACING, 9)}
+        <Group transform={transform} style="stroke" strokeWidth={1.5}>
+          <Points
+            mode="lines"
+            points={buildTickPoints(sectionCount * FRAMES_PER_SECTION, JOG_TICK_SPACING, 10)}
             color={colors.secondaryText}
             opacity={0.65}
           />
-          <Path path={buildTickPath(sectionCount, SECTION_WIDTH, 17)} color={colors.text} />
+          <Points
+            mode="lines"
+            points={buildTickPoints(sectionCount, SECTION_WIDTH, 18)}
+            color={colors.text}
+          />
         </Group>
       </Group>
       <Group transform={transform} color={colors.secondaryText}>
