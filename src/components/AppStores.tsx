@@ -4,7 +4,7 @@ import {
   SettingsStoreProvider,
   ToastStoreProvider,
 } from '@/hooks/appContexts';
-import { LibraryStoreProvider } from '@/hooks/libraryContext';
+import { LibraryStoreProvider } from '@/hooks/library/libraryContext';
 import type { ServiceContext } from '@/services/serviceContext';
 import { createLibraryStore } from '@/store/libraryStore';
 import { createSettingsStore } from '@/store/settingsStore';

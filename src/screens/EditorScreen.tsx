@@ -4,9 +4,9 @@ import { DrawingProvider } from '@/components/drawing/DrawingProvider';
 import { Editor } from '@/components/editor/Editor';
 import { EditorPlaceholder } from '@/components/editor/EditorPlaceholder';
 import { RecordingProvider } from '@/components/recording/RecordingProvider';
-import { PlaybackStoreProvider } from '@/hooks/playbackContext';
+import { PlaybackStoreProvider } from '@/hooks/playback/playbackContext';
 import { ForceDarkContext } from '@/hooks/useColors';
-import { useEditorSession } from '@/hooks/useEditorSession';
+import { useEditorSession } from '@/hooks/editor/useEditorSession';
 import type { ScreenProps } from './routes';
 
 function EditorRoute({ navigation, route }: ScreenProps<'Editor'>) {

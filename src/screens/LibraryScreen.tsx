@@ -14,8 +14,8 @@ import type { MediaKind } from '@/device/MediaImporter';
 import type { Project, ProjectMode } from '@/domain/project';
 import type { Recording } from '@/domain/recording/recording';
 import { useServiceContext, useShowToast } from '@/hooks/appContexts';
-import { useLibraryStore } from '@/hooks/libraryContext';
-import { useItemOptions } from '@/hooks/useItemOptions';
+import { useLibraryStore } from '@/hooks/library/libraryContext';
+import { useItemOptions } from '@/hooks/library/useItemOptions';
 import { createLiveProject } from '@/services/createLiveProject';
 import type { ScreenProps } from './routes';
 

@@ -10,7 +10,7 @@ import { LoopButton } from '@/components/playback/LoopButton';
 import { TransportButtons } from '@/components/playback/TransportButtons';
 import { VideoSurface } from '@/components/playback/VideoSurface';
 import { DeviceProvider } from '@/hooks/appContexts';
-import { PlaybackStoreProvider } from '@/hooks/playbackContext';
+import { PlaybackStoreProvider } from '@/hooks/playback/playbackContext';
 import { createPlaybackStore } from '@/store/playbackStore';
 import { createFakeDevice } from '@test/fakes/createFakeDevice';
 import { buildConstantRateTable } from '@test/fakes/frameTables';

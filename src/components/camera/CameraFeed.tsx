@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { CameraAssignment } from '@/domain/camera/cameraAssignment';
-import { useCamera } from '@/hooks/cameraContext';
+import { useCamera } from '@/hooks/camera/cameraContext';
 
 /** Covers its parent with the camera that is assigned to `view`, once that camera runs. */
 export function CameraFeed({ view }: { view: keyof CameraAssignment }) {

@@ -1,5 +1,5 @@
 import { IconButton } from '@/components/ui/IconButton';
-import { useCamera } from '@/hooks/cameraContext';
+import { useCamera } from '@/hooks/camera/cameraContext';
 
 /** It is hidden on a device with one camera. */
 export function CameraFlipButton() {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { useCamera } from '@/hooks/cameraContext';
-import { useCameraRemedy } from '@/hooks/useCameraRemedy';
+import { useCamera } from '@/hooks/camera/cameraContext';
+import { useCameraRemedy } from '@/hooks/camera/useCameraRemedy';
 import { useColors } from '@/hooks/useColors';
-import { useRecordingUi } from '@/hooks/useRecordingUi';
+import { useRecordingUi } from '@/hooks/recording/useRecordingUi';
 import { CAMERA_PROBLEM_TEXT } from './cameraText';
 
 /** Explains why Live has no picture. A recording shows the strokes on a plain background instead. */

@@ -11,8 +11,8 @@ import {
   CameraContextProvider,
   type CameraContextValue,
   type CameraProblem,
-} from '@/hooks/cameraContext';
-import { useIsEditorInFront } from '@/hooks/useIsEditorInFront';
+} from '@/hooks/camera/cameraContext';
+import { useIsEditorInFront } from '@/hooks/editor/useIsEditorInFront';
 import { usePermission } from '@/hooks/usePermission';
 import { createCameraStore, NO_CAMERAS } from '@/store/cameraStore';
 

@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { getNextPipSize } from '@/domain/camera/pipGeometry';
 import { useSettingsStore } from '@/hooks/appContexts';
-import { useCamera } from '@/hooks/cameraContext';
+import { useCamera } from '@/hooks/camera/cameraContext';
 import { CameraFlipButton } from './CameraFlipButton';
 
 /** Size and flip for a working PIP. Over Live, the live camera's own button flips both. */

@@ -6,10 +6,10 @@ import { Icon } from '@/components/ui/Icon';
 import type { PipCorner } from '@/domain/camera/pipGeometry';
 import type { Size } from '@/domain/geometry';
 import { useSettingsStore } from '@/hooks/appContexts';
-import { useCamera } from '@/hooks/cameraContext';
+import { useCamera } from '@/hooks/camera/cameraContext';
 import { useColors } from '@/hooks/useColors';
-import { usePipDrag } from '@/hooks/usePipDrag';
-import { useRecordingUi } from '@/hooks/useRecordingUi';
+import { usePipDrag } from '@/hooks/camera/usePipDrag';
+import { useRecordingUi } from '@/hooks/recording/useRecordingUi';
 import { CameraFeed } from './CameraFeed';
 import { PipMenu } from './PipMenu';
 

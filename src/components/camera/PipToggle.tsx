@@ -1,9 +1,9 @@
 import Svg, { Rect } from 'react-native-svg';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSettingsStore, useShowToast } from '@/hooks/appContexts';
-import { useCamera } from '@/hooks/cameraContext';
+import { useCamera } from '@/hooks/camera/cameraContext';
 import { useColors } from '@/hooks/useColors';
-import { useRecordingUi } from '@/hooks/useRecordingUi';
+import { useRecordingUi } from '@/hooks/recording/useRecordingUi';
 import { sizes } from '@/theme/tokens';
 import { PIP_LIMITATION_TEXT } from './cameraText';
 

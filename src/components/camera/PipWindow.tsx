@@ -1,5 +1,5 @@
 import type { Size } from '@/domain/geometry';
-import { useCamera } from '@/hooks/cameraContext';
+import { useCamera } from '@/hooks/camera/cameraContext';
 import { PipInset } from './PipInset';
 
 export function PipWindow({ viewportSize }: { viewportSize: Size }) {

@@ -1,5 +1,5 @@
 import type { PipLimitation } from '@/domain/camera/cameraAssignment';
-import type { CameraProblem } from '@/hooks/cameraContext';
+import type { CameraProblem } from '@/hooks/camera/cameraContext';
 
 export const CAMERA_PROBLEM_TEXT: Record<CameraProblem, { title: string; message: string }> = {
   denied: {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { useToolStore } from '@/hooks/drawingContext';
+import { useToolStore } from '@/hooks/drawing/drawingContext';
 import { useColors } from '@/hooks/useColors';
 import { radius, spacing } from '@/theme/tokens';
 

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { MAX_CUSTOM_COLOR_COUNT, PRESET_COLORS } from '@/domain/drawing/tools';
 import { useColors } from '@/hooks/useColors';
-import { useCustomColors } from '@/hooks/useCustomColors';
+import { useCustomColors } from '@/hooks/drawing/useCustomColors';
 import { radius, spacing } from '@/theme/tokens';
 import { ColorPickerDialog } from './ColorPickerDialog';
 import { SwatchButton } from './SwatchButton';

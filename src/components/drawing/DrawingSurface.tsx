@@ -11,12 +11,12 @@ import Animated, {
 import { scheduleOnUI } from 'react-native-worklets';
 import { getViewTransform } from '@/domain/drawing/viewTransform';
 import type { Size } from '@/domain/geometry';
-import { useDrawingStore } from '@/hooks/drawingContext';
-import { useDrawingGesture, type SimultaneousGestures } from '@/hooks/useDrawingGesture';
-import { useInkSession } from '@/hooks/useInkSession';
-import { usePictureSlot } from '@/hooks/usePictureSlot';
-import { useStoredInk } from '@/hooks/useStoredInk';
-import { useZoom } from '@/hooks/useZoom';
+import { useDrawingStore } from '@/hooks/drawing/drawingContext';
+import { useDrawingGesture, type SimultaneousGestures } from '@/hooks/drawing/useDrawingGesture';
+import { useInkSession } from '@/hooks/drawing/useInkSession';
+import { usePictureSlot } from '@/hooks/drawing/usePictureSlot';
+import { useStoredInk } from '@/hooks/drawing/useStoredInk';
+import { useZoom } from '@/hooks/drawing/useZoom';
 import { PictureCanvas } from './PictureCanvas';
 
 interface DrawingSurfaceProps {

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import type { LayerHeader, LayerRange } from '@/domain/drawing/layers';
 import { formatTimecode } from '@/domain/format';
-import { useDrawingStoreApi } from '@/hooks/drawingContext';
+import { useDrawingStoreApi } from '@/hooks/drawing/drawingContext';
 
 /** The layer and the paused frame's time, as they were when the sheet opened. */
 export interface LayerOptionsTarget {

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PressTarget } from '@/components/ui/PressTarget';
 import type { LayerHeader } from '@/domain/drawing/layers';
 import { formatTimecode } from '@/domain/format';
-import { useDrawingStore } from '@/hooks/drawingContext';
+import { useDrawingStore } from '@/hooks/drawing/drawingContext';
 import { useColors } from '@/hooks/useColors';
 import { radius, spacing } from '@/theme/tokens';
 import { LayerThumbnail } from './LayerThumbnail';

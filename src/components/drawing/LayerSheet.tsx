@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/ui/Sheet';
 import { clamp } from '@/domain/geometry';
-import { useDrawingStore } from '@/hooks/drawingContext';
+import { useDrawingStore } from '@/hooks/drawing/drawingContext';
 import { LAYER_ROW_HEIGHT } from './LayerRow';
 import { LayerRows } from './LayerRows';
 

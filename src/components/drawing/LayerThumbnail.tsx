@@ -1,8 +1,8 @@
 import { Image, StyleSheet, View } from 'react-native';
 import type { LayerHeader } from '@/domain/drawing/layers';
 import { useColors } from '@/hooks/useColors';
-import { useInkThumbnail } from '@/hooks/useInkThumbnail';
-import { useLayerFrame } from '@/hooks/useLayerFrame';
+import { useInkThumbnail } from '@/hooks/drawing/useInkThumbnail';
+import { useLayerFrame } from '@/hooks/drawing/useLayerFrame';
 import { radius } from '@/theme/tokens';
 
 export function LayerThumbnail({ layer, videoPath }: { layer: LayerHeader; videoPath: string }) {

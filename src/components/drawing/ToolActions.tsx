@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { isDarkColor } from '@/domain/drawing/color';
-import { useDrawingStore, useDrawingStoreApi, useToolStore } from '@/hooks/drawingContext';
+import { useDrawingStore, useDrawingStoreApi, useToolStore } from '@/hooks/drawing/drawingContext';
 import { useColors } from '@/hooks/useColors';
 import { Swatch } from './Swatch';
 import { BUTTON_HIT_SLOP, BUTTON_LENGTH } from './toolbarMetrics';

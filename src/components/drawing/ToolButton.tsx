@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { TOOL_LABELS, type Tool } from '@/domain/drawing/tools';
-import { useToolStore } from '@/hooks/drawingContext';
+import { useToolStore } from '@/hooks/drawing/drawingContext';
 import { motion, sizes } from '@/theme/tokens';
 import { TOOL_ART_LENGTH, ToolArt } from './ToolArt';
 import { BUTTON_HIT_SLOP, BUTTON_LENGTH } from './toolbarMetrics';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { TOOL_LABELS } from '@/domain/drawing/tools';
-import { useToolStore } from '@/hooks/drawingContext';
+import { useToolStore } from '@/hooks/drawing/drawingContext';
 import { spacing } from '@/theme/tokens';
 import { ColorPalette } from './ColorPalette';
 import { StrokePreview } from './StrokePreview';

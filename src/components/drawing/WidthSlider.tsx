@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { MAX_WIDTH_PT, MIN_WIDTH_PT } from '@/domain/drawing/tools';
-import { useToolStore } from '@/hooks/drawingContext';
+import { useToolStore } from '@/hooks/drawing/drawingContext';
 import { useColors } from '@/hooks/useColors';
 import { sizes, spacing } from '@/theme/tokens';
 

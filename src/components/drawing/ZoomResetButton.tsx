@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { useToolStore } from '@/hooks/drawingContext';
+import { useToolStore } from '@/hooks/drawing/drawingContext';
 import { useColors } from '@/hooks/useColors';
 import { radius, sizes, spacing } from '@/theme/tokens';
 

@@ -1,5 +1,5 @@
 import { Filmstrip } from '@/components/playback/Filmstrip';
-import { useLayerMarks } from '@/hooks/useLayerMarks';
+import { useLayerMarks } from '@/hooks/drawing/useLayerMarks';
 import { useEditor } from './editorContext';
 
 /** Subscribes to the layer marks here, so that a change re-renders only the filmstrip. */

@@ -1,6 +1,6 @@
 import { Dialog } from '@/components/ui/Dialog';
 import type { DialogContent } from '@/components/ui/DialogCard';
-import { usePlaybackStore } from '@/hooks/playbackContext';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
 import { useEditor } from './editorContext';
 
 /** It waits for a recording to end, because it would cover the viewport. */

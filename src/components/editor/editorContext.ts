@@ -1,6 +1,6 @@
 import type { EditorLayout } from '@/domain/editorLayout';
 import { createRequiredContext } from '@/hooks/createRequiredContext';
-import type { EditorSession } from '@/hooks/useEditorSession';
+import type { EditorSession } from '@/hooks/editor/useEditorSession';
 
 export interface EditorContextValue {
   session: EditorSession;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RecordingRow } from '@/components/library/RecordingRow';
 import { SectionTitle } from '@/components/library/SectionTitle';
 import { AppText } from '@/components/ui/AppText';
-import { useLibraryStore } from '@/hooks/libraryContext';
+import { useLibraryStore } from '@/hooks/library/libraryContext';
 
 interface ProjectRecordingsProps {
   projectId: string;

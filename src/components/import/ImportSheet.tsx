@@ -2,7 +2,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { MediaKind } from '@/device/MediaImporter';
 import type { Project } from '@/domain/project';
 import { useShowToast } from '@/hooks/appContexts';
-import { useImportFlow } from '@/hooks/useImportFlow';
+import { useImportFlow } from '@/hooks/library/useImportFlow';
 import { CopyProgress } from './CopyProgress';
 import { ImportSources } from './ImportSources';
 

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { ImportSource, MediaKind } from '@/device/MediaImporter';
 import { useDevice } from '@/hooks/appContexts';
-import type { ImportStep } from '@/hooks/useImportFlow';
+import type { ImportStep } from '@/hooks/library/useImportFlow';
 import { spacing } from '@/theme/tokens';
 
 const FORMAT_HINTS = {

@@ -4,7 +4,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Project } from '@/domain/project';
 import { useServiceContext, useShowToast } from '@/hooks/appContexts';
-import { useLibraryStore } from '@/hooks/libraryContext';
+import { useLibraryStore } from '@/hooks/library/libraryContext';
 import { deleteProject } from '@/services/deleteProject';
 import { DeleteDialog } from './DeleteDialog';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import type { ProjectMode } from '@/domain/project';
-import { useLibraryStore } from '@/hooks/libraryContext';
+import { useLibraryStore } from '@/hooks/library/libraryContext';
 import { spacing } from '@/theme/tokens';
 import { DatabaseErrorMessage } from './DatabaseErrorMessage';
 import { EmptyLibrary } from './EmptyLibrary';

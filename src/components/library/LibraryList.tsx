@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { buildLibraryRows, type LibraryRow, type LibrarySections } from '@/domain/libraryRows';
 import type { Project } from '@/domain/project';
 import type { Recording } from '@/domain/recording/recording';
-import { useLibraryColumns } from '@/hooks/useLibraryColumns';
+import { useLibraryColumns } from '@/hooks/library/useLibraryColumns';
 import { spacing } from '@/theme/tokens';
 import { GridRow } from './GridRow';
 import { ProjectCard } from './ProjectCard';

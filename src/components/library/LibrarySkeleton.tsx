@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useColors } from '@/hooks/useColors';
-import { useLibraryColumns } from '@/hooks/useLibraryColumns';
+import { useLibraryColumns } from '@/hooks/library/useLibraryColumns';
 import { radius, spacing } from '@/theme/tokens';
 import { GridRow } from './GridRow';
 import { THUMBNAIL_ASPECT_RATIO } from './Thumbnail';

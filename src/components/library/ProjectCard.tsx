@@ -4,7 +4,7 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { formatDuration } from '@/domain/format';
 import { formatAge } from '@/domain/formatDate';
 import type { Project } from '@/domain/project';
-import { useOptionsPress } from '@/hooks/useOptionsPress';
+import { useOptionsPress } from '@/hooks/library/useOptionsPress';
 import { radius, spacing } from '@/theme/tokens';
 import { MediaBadge } from './MediaBadge';
 import { Thumbnail } from './Thumbnail';

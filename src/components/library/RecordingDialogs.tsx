@@ -1,6 +1,6 @@
 import type { Recording } from '@/domain/recording/recording';
 import { useServiceContext, useShowToast } from '@/hooks/appContexts';
-import type { OptionsPanelProps } from '@/hooks/useItemOptions';
+import type { OptionsPanelProps } from '@/hooks/library/useItemOptions';
 import { deleteRecording } from '@/services/deleteRecording';
 import { updateRecording } from '@/storage/recordingRepository';
 import { DeleteDialog } from './DeleteDialog';

@@ -6,9 +6,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Recording } from '@/domain/recording/recording';
 import { useServiceContext } from '@/hooks/appContexts';
-import { useLibraryStore } from '@/hooks/libraryContext';
+import { useLibraryStore } from '@/hooks/library/libraryContext';
 import { useExport } from '@/hooks/useExport';
-import type { OptionsPanelProps } from '@/hooks/useItemOptions';
+import type { OptionsPanelProps } from '@/hooks/library/useItemOptions';
 import { exportRecording } from '@/services/exportFile';
 import { RecordingDialogs } from './RecordingDialogs';
 

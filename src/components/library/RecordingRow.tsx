@@ -5,7 +5,7 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { formatBytes, formatDuration } from '@/domain/format';
 import { formatDay } from '@/domain/formatDate';
 import type { Recording } from '@/domain/recording/recording';
-import { useOptionsPress } from '@/hooks/useOptionsPress';
+import { useOptionsPress } from '@/hooks/library/useOptionsPress';
 import { radius, spacing } from '@/theme/tokens';
 import { Thumbnail } from './Thumbnail';
 

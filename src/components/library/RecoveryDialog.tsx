@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import type { DialogContent } from '@/components/ui/DialogCard';
 import type { Recording } from '@/domain/recording/recording';
-import { useLibraryStore } from '@/hooks/libraryContext';
+import { useLibraryStore } from '@/hooks/library/libraryContext';
 import type { RecoveryResult } from '@/services/recoverRecordings';
 import { RecordingRow } from './RecordingRow';
 

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import type { VideoPlayerHandle } from '@/device/VideoPlayer';
 import { useDevice } from '@/hooks/appContexts';
-import { usePlaybackStore, usePlaybackStoreApi } from '@/hooks/playbackContext';
+import { usePlaybackStore, usePlaybackStoreApi } from '@/hooks/playback/playbackContext';
 
 /** The device's player, which the playback store controls from the moment it is ready. */
 export function AttachedPlayer({ uri }: { uri: string }) {

@@ -1,6 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
-import { useFilmstripThumbnails } from '@/hooks/useFilmstripThumbnails';
+import { useFilmstripThumbnails } from '@/hooks/playback/useFilmstripThumbnails';
 import { radius } from '@/theme/tokens';
 
 const TILE_ASPECT_RATIO = 1.4;

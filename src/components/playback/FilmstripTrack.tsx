@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { getFrameTimeMs, getLastFrameIndex } from '@/domain/frames/frameTable';
-import { usePlaybackStore } from '@/hooks/playbackContext';
-import { useFilmstripGesture } from '@/hooks/useFilmstripGesture';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
+import { useFilmstripGesture } from '@/hooks/playback/useFilmstripGesture';
 import { FilmstripMarks, type FilmstripMark } from './FilmstripMarks';
 import { FilmstripPlayhead } from './FilmstripPlayhead';
 import { FilmstripTiles } from './FilmstripTiles';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatTimecode } from '@/domain/format';
 import { getFrameTimeMs } from '@/domain/frames/frameTable';
-import { usePlaybackStore } from '@/hooks/playbackContext';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
 import type { PlaybackState } from '@/store/playbackStore';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

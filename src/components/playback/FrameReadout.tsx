@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { usePlaybackStoreApi } from '@/hooks/playbackContext';
+import { usePlaybackStoreApi } from '@/hooks/playback/playbackContext';
 import { sizes } from '@/theme/tokens';
 import { FrameReadoutText } from './FrameReadoutText';
 import { GoToFrameDialog } from './GoToFrameDialog';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { formatTimecode } from '@/domain/format';
 import { getFrameTimeMs, getLastFrameIndex } from '@/domain/frames/frameTable';
-import { usePlaybackStore } from '@/hooks/playbackContext';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
 import { spacing } from '@/theme/tokens';
 
 const LABEL_PREFIX_WIDTH = 42;

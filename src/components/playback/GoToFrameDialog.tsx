@@ -2,7 +2,7 @@ import { PromptDialog } from '@/components/ui/PromptDialog';
 import { formatTimecode } from '@/domain/format';
 import { getDurationMs, getLastFrameIndex } from '@/domain/frames/frameTable';
 import { parseFrameInput } from '@/domain/frames/parseFrameInput';
-import { usePlaybackStoreApi } from '@/hooks/playbackContext';
+import { usePlaybackStoreApi } from '@/hooks/playback/playbackContext';
 
 const APPROXIMATE_MESSAGE =
   'This file’s frame times couldn’t be read, so frame numbers assume 30 frames a second.';

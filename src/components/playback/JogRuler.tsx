@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useJogGesture } from '@/hooks/useJogGesture';
+import { useJogGesture } from '@/hooks/playback/useJogGesture';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { JogRulerScale, RULER_HEIGHT } from './JogRulerScale';
 

@@ -12,7 +12,7 @@ import labelFontSource from '@/assets/fonts/AtkinsonHyperlegibleNext-Medium.ttf'
 import { getLastFrameIndex } from '@/domain/frames/frameTable';
 import { JOG_TICK_SPACING } from '@/domain/frames/scrubbing';
 import type { Point } from '@/domain/geometry';
-import { usePlaybackStore } from '@/hooks/playbackContext';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
 import { useColors } from '@/hooks/useColors';
 import { JogRulerLabel } from './JogRulerLabel';
 

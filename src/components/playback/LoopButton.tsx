@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { usePlaybackStore } from '@/hooks/playbackContext';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
 import { useColors } from '@/hooks/useColors';
 import { radius } from '@/theme/tokens';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { getFrameTimeMs } from '@/domain/frames/frameTable';
-import { usePlaybackStore } from '@/hooks/playbackContext';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
 import { useColors } from '@/hooks/useColors';
 import { FrameAdjuster } from './FrameAdjuster';
 

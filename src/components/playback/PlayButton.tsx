@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { IconButton } from '@/components/ui/IconButton';
-import { usePlaybackStore } from '@/hooks/playbackContext';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
 import { useColors } from '@/hooks/useColors';
 import { radius } from '@/theme/tokens';
 

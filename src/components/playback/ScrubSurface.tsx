@@ -7,8 +7,8 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { usePlaybackStore } from '@/hooks/playbackContext';
-import { useJogGesture } from '@/hooks/useJogGesture';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
+import { useJogGesture } from '@/hooks/playback/useJogGesture';
 
 const TOUCH_SLOP = 10;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { usePlaybackStore } from '@/hooks/playbackContext';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
 import { useColors } from '@/hooks/useColors';
 import { PLAYBACK_RATES } from '@/store/playbackStore';
 import { radius } from '@/theme/tokens';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { useStepRepeat } from '@/hooks/useStepRepeat';
+import { useStepRepeat } from '@/hooks/playback/useStepRepeat';
 import { PlayButton } from './PlayButton';
 
 export function TransportButtons() {

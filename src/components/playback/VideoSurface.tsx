@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { usePlaybackStore } from '@/hooks/playbackContext';
-import { usePauseWhileHidden } from '@/hooks/usePauseWhileHidden';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
+import { usePauseWhileHidden } from '@/hooks/playback/usePauseWhileHidden';
 import { darkColors } from '@/theme/colors';
 import { AttachedPlayer } from './AttachedPlayer';
 

@@ -3,7 +3,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { AUDIO_INPUT_LABELS } from '@/domain/recording/audioRoute';
-import { useAudioStore } from '@/hooks/audioContext';
+import { useAudioStore } from '@/hooks/recording/audioContext';
 import { spacing } from '@/theme/tokens';
 import { AUDIO_INPUT_ICONS } from './audioInputIcons';
 import { LevelMeter } from './LevelMeter';

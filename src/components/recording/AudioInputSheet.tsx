@@ -1,7 +1,7 @@
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useDevice } from '@/hooks/appContexts';
-import { useMicrophonePermission } from '@/hooks/audioContext';
+import { useMicrophonePermission } from '@/hooks/recording/audioContext';
 import { AudioInputList } from './AudioInputList';
 import { MICROPHONE_DENIED_TEXT } from './recordingDialogText';
 

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDevice, useSettingsStoreApi, useShowToast } from '@/hooks/appContexts';
-import { AudioStoreProvider, MicrophonePermissionProvider } from '@/hooks/audioContext';
-import { useRecordingStoreApi } from '@/hooks/recordingContext';
-import { useIsEditorInFront } from '@/hooks/useIsEditorInFront';
+import { AudioStoreProvider, MicrophonePermissionProvider } from '@/hooks/recording/audioContext';
+import { useRecordingStoreApi } from '@/hooks/recording/recordingContext';
+import { useIsEditorInFront } from '@/hooks/editor/useIsEditorInFront';
 import { usePermission } from '@/hooks/usePermission';
-import { useRecordingUi } from '@/hooks/useRecordingUi';
+import { useRecordingUi } from '@/hooks/recording/useRecordingUi';
 import { createAudioStore } from '@/store/audioStore';
 
 /** Keeps the microphone open for the level meter, once permitted and while the Editor is in front. */

@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { isSharperInLandscape } from '@/domain/recording/captureFormat';
 import { COUNTDOWN_START } from '@/domain/recording/recordingState';
-import { useRecordingStore } from '@/hooks/recordingContext';
+import { useRecordingStore } from '@/hooks/recording/recordingContext';
 import { useColors } from '@/hooks/useColors';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { spacing } from '@/theme/tokens';

@@ -1,5 +1,5 @@
 import { AppText } from '@/components/ui/AppText';
-import { useElapsedTime } from '@/hooks/useElapsedTime';
+import { useElapsedTime } from '@/hooks/recording/useElapsedTime';
 
 /** The spaces that hold it are fixed, so it does not follow the system font scale. */
 export function ElapsedTime() {

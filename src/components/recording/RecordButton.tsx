@@ -1,6 +1,6 @@
 import { PressTarget } from '@/components/ui/PressTarget';
 import { hasCaptureStarted } from '@/domain/recording/recordingState';
-import { useRecordingPhase, useRecordingStore } from '@/hooks/recordingContext';
+import { useRecordingPhase, useRecordingStore } from '@/hooks/recording/recordingContext';
 import { RecordGlyph } from './RecordGlyph';
 
 const BUTTON_SIZE = 56;

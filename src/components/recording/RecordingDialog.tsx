@@ -4,8 +4,8 @@ import { Dialog } from '@/components/ui/Dialog';
 import type { DialogContent } from '@/components/ui/DialogCard';
 import type { RecordingBlocker } from '@/domain/recording/recordingState';
 import { useDevice } from '@/hooks/appContexts';
-import { useMicrophonePermission } from '@/hooks/audioContext';
-import { useRecordingStore } from '@/hooks/recordingContext';
+import { useMicrophonePermission } from '@/hooks/recording/audioContext';
+import { useRecordingStore } from '@/hooks/recording/recordingContext';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { getBlockerText, getFailureText } from './recordingDialogText';
 

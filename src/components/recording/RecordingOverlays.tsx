@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { isActivePhase } from '@/domain/recording/recordingState';
-import { useRecordingStore } from '@/hooks/recordingContext';
+import { useRecordingStore } from '@/hooks/recording/recordingContext';
 import { Countdown } from './Countdown';
 import { RecordingDialog } from './RecordingDialog';
 import { SavingIndicator } from './SavingIndicator';

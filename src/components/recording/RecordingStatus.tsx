@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { hasCaptureStarted } from '@/domain/recording/recordingState';
 import { useSettingsStore } from '@/hooks/appContexts';
-import { useRecordingPhase, useRecordingStore } from '@/hooks/recordingContext';
+import { useRecordingPhase, useRecordingStore } from '@/hooks/recording/recordingContext';
 import { useColors } from '@/hooks/useColors';
 import { radius, sizes, spacing } from '@/theme/tokens';
 import { ElapsedTime } from './ElapsedTime';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { useRecordingStore } from '@/hooks/recordingContext';
+import { useRecordingStore } from '@/hooks/recording/recordingContext';
 import { useColors } from '@/hooks/useColors';
 import { radius, sizes, spacing } from '@/theme/tokens';
 import { ElapsedTime } from './ElapsedTime';

@@ -3,7 +3,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { VideoSurface } from '@/components/playback/VideoSurface';
 import type { Recording } from '@/domain/recording/recording';
 import { useDevice } from '@/hooks/appContexts';
-import { PlaybackStoreProvider } from '@/hooks/playbackContext';
+import { PlaybackStoreProvider } from '@/hooks/playback/playbackContext';
 import { useColors } from '@/hooks/useColors';
 import { fitRect } from '@/domain/geometry';
 import { useLayoutSize } from '@/hooks/useLayoutSize';

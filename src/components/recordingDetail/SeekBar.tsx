@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { formatDuration, formatElapsedTime } from '@/domain/format';
 import { getDurationMs, getFrameTimeMs, getLastFrameIndex } from '@/domain/frames/frameTable';
-import { usePlaybackStore } from '@/hooks/playbackContext';
+import { usePlaybackStore } from '@/hooks/playback/playbackContext';
 import { useColors } from '@/hooks/useColors';
 import { sizes, spacing } from '@/theme/tokens';
 

@@ -1,8 +1,0 @@
-import type { AudioState } from '@/store/audioStore';
-import type { PermissionState } from '@/store/permissionStore';
-import { createRequiredContext, createStoreContext } from './createRequiredContext';
-
-export const [AudioStoreProvider, useAudioStore] = createStoreContext<AudioState>('AudioStore');
-
-export const [MicrophonePermissionProvider, useMicrophonePermission] =
-  createRequiredContext<PermissionState>('MicrophonePermission');

@@ -1,0 +1,5 @@
+import type { PlaybackState } from '@/store/playbackStore';
+import { createStoreContext } from '@/hooks/createRequiredContext';
+
+export const [PlaybackStoreProvider, usePlaybackStore, usePlaybackStoreApi] =
+  createStoreContext<PlaybackState>('PlaybackStore');

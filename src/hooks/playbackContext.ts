@@ -1,5 +1,0 @@
-import type { PlaybackState } from '@/store/playbackStore';
-import { createStoreContext } from './createRequiredContext';
-
-export const [PlaybackStoreProvider, usePlaybackStore, usePlaybackStoreApi] =
-  createStoreContext<PlaybackState>('PlaybackStore');
