@@ -201,7 +201,8 @@ test.describe('in a clean-feed recording', () => {
     await dragControl(page, 'scrub-surface', { fromX: 100, toX: 200, y: 700, speed: 200 });
 
     // Of 11 ticks, the first only tells a drag from a tap.
-    await expect.poll(() => readFrameIndex(page)).toBeGreaterThanOrEqual(9);
+    await expect.poll(async () => readStamp(await captureViewport(page))).toBeGreaterThanOrEqual(9);
+    await getButton(page, 'Show controls').click();
     await expectFrame(page, await waitForStableFrame(page));
   });
 
