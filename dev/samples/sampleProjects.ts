@@ -1,4 +1,4 @@
-import type { MediaKind } from '@/device/MediaImporter';
+import type { MediaKind } from '@/domain/project';
 import type { Stroke, StrokeStyle } from '@/domain/drawing/stroke';
 import basketballCourtUrl from './basketball-court.png?url';
 import raceTrackUrl from './race-track.png?url';

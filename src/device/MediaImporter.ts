@@ -1,4 +1,5 @@
-export type MediaKind = 'video' | 'image';
+import type { MediaKind } from '@/domain/project';
+
 export type ImportSource = 'photoLibrary' | 'files';
 
 export interface PickedFile {

@@ -1,4 +1,5 @@
-export type ProjectMode = 'video' | 'image' | 'live';
+export type MediaKind = 'video' | 'image';
+export type ProjectMode = MediaKind | 'live';
 
 /** Paths are relative to `FileSystem.dataDirectory`. Dates are Unix epoch milliseconds. */
 export interface Project {

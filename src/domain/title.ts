@@ -1,3 +1,6 @@
+import { formatCalendarDate, formatClockTime } from './formatDate';
+import type { ProjectMode } from './project';
+
 export const MAX_TITLE_LENGTH = 80;
 
 /** Counts code points, as SQLite's `length` does. */
@@ -17,4 +20,11 @@ export function findTitleError(title: string): string | null {
 export function fitTitle(base: string, suffix = ''): string {
   const characters = Array.from(base).slice(0, MAX_TITLE_LENGTH - getTitleLength(suffix));
   return characters.join('').trimEnd() + suffix;
+}
+
+const MODE_NAMES: Record<ProjectMode, string> = { video: 'Video', image: 'Image', live: 'Live' };
+
+/** Returns a title such as "Video 11 Jan, 14:05", in local time. */
+export function createDefaultTitle(mode: ProjectMode, createdAt: number): string {
+  return `${MODE_NAMES[mode]} ${formatCalendarDate(createdAt, createdAt)}, ${formatClockTime(createdAt)}`;
 }

@@ -2,7 +2,8 @@ import { TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
-import type { MediaImporter, MediaKind, PickResult } from '@/device/MediaImporter';
+import type { MediaImporter, PickResult } from '@/device/MediaImporter';
+import type { MediaKind } from '@/domain/project';
 import { convertUriToLocation } from './filePaths';
 import { nativeFileSystem } from './nativeFileSystem';
 

@@ -1,6 +1,6 @@
 import { createId } from '@/domain/createId';
-import { formatCalendarDate, formatClockTime } from '@/domain/formatDate';
 import type { Project } from '@/domain/project';
+import { createDefaultTitle } from '@/domain/title';
 import { insertProject } from '@/storage/projectRepository';
 import type { ServiceContext } from './serviceContext';
 
@@ -8,7 +8,7 @@ export function createLiveProject({ database }: ServiceContext): Project {
   const createdAt = Date.now();
   const project: Project = {
     id: createId(),
-    title: `Live ${formatCalendarDate(createdAt, createdAt)}, ${formatClockTime(createdAt)}`,
+    title: createDefaultTitle('live', createdAt),
     mode: 'live',
     mediaPath: null,
     mediaType: null,

@@ -1,6 +1,6 @@
 import type { Device } from '@/device/Device';
 import type { DecodeOutput } from '@/device/MediaDecoder';
-import type { MediaKind, PickedFile } from '@/device/MediaImporter';
+import type { PickedFile } from '@/device/MediaImporter';
 import { ContainerError } from '@/domain/container/containerError';
 import { createId } from '@/domain/createId';
 import { ImportError } from '@/domain/import/importError';
@@ -11,9 +11,10 @@ import {
   MAX_IMAGE_EDGE_PX,
   MAX_STORED_IMAGE_BYTES,
 } from '@/domain/import/importRules';
-import { createDefaultTitle, createImportTitle } from '@/domain/import/importTitle';
+import { createImportTitle } from '@/domain/import/importTitle';
+import { createDefaultTitle } from '@/domain/title';
 import { detectImageType, detectVideoType, SIGNATURE_BYTES } from '@/domain/import/mediaType';
-import type { Project } from '@/domain/project';
+import type { MediaKind, Project } from '@/domain/project';
 import { insertProject } from '@/storage/projectRepository';
 import {
   createStoredPath,

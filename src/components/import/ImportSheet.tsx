@@ -1,6 +1,5 @@
 import { Sheet } from '@/components/ui/Sheet';
-import type { MediaKind } from '@/device/MediaImporter';
-import type { Project } from '@/domain/project';
+import type { MediaKind, Project } from '@/domain/project';
 import { useShowToast } from '@/hooks/appContexts';
 import { useImportFlow } from '@/hooks/library/useImportFlow';
 import { CopyProgress } from './CopyProgress';

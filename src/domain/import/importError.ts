@@ -1,16 +1,15 @@
 import { formatBytes } from '@/domain/format';
 import type { Size } from '@/domain/geometry';
-
-export type ImportKind = 'video' | 'image';
+import type { MediaKind } from '@/domain/project';
 
 export type ImportFailure =
-  | { reason: 'wrongType'; kind: ImportKind }
+  | { reason: 'wrongType'; kind: MediaKind }
   | { reason: 'noVideoTrack' }
   | { reason: 'resolutionTooHigh'; size: Size }
   | { reason: 'fileTooLarge' }
   | { reason: 'insufficientSpace'; missingBytes: number }
   | { reason: 'unsupportedCodec' }
-  | { reason: 'damagedFile'; kind: ImportKind }
+  | { reason: 'damagedFile'; kind: MediaKind }
   | { reason: 'copyFailed' }
   | { reason: 'cancelled' };
 

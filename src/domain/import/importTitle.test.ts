@@ -1,4 +1,5 @@
-import { createDefaultTitle, createImportTitle } from './importTitle';
+import { createImportTitle } from './importTitle';
+import { createDefaultTitle } from '@/domain/title';
 
 test.each([
   ['IMG_0042.MOV', 'IMG_0042'],

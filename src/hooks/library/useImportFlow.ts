@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import type { ImportSource, MediaKind } from '@/device/MediaImporter';
+import type { ImportSource } from '@/device/MediaImporter';
 import { ImportError } from '@/domain/import/importError';
-import type { Project } from '@/domain/project';
+import type { MediaKind, Project } from '@/domain/project';
 import { importMedia } from '@/services/importMedia';
 import { useServiceContext } from '@/hooks/appContexts';
 import { useLibraryStore } from './libraryContext';
